@@ -1,0 +1,2 @@
+import './services/pluralRules';
+import 'expo-router/entry';
