@@ -1,0 +1,96 @@
+import { LIMITS, type CaseFilter } from '@janitorial/domain';
+import { failureCodeOf } from '../api/failure';
+import type { MemberContext } from '../context';
+import { listChanged, listForgotten, type ListProgress } from '../store/casesSlice';
+import { inBackground } from '../tasks';
+import type { CaseCache } from './caseCache';
+
+export interface CaseLists {
+  /** Loads a list and keeps it fresh, until the answer is called. */
+  watch(filter: CaseFilter): () => void;
+  loadMore(filter: CaseFilter): Promise<void>;
+  /** Fetches again as much of each watched list as was paged in. */
+  reloadWatched(): Promise<unknown>;
+  /** Fetches into the cache without showing a list. */
+  prefetch(filter: CaseFilter, count: number): Promise<unknown>;
+}
+
+export function listKeyOf(filter: CaseFilter): string {
+  return JSON.stringify(filter, Object.keys(filter).sort());
+}
+
+type Loaded = NonNullable<ListProgress['loaded']>;
+
+const NOTHING: Loaded = { count: 0, last: null, nextCursor: null };
+
+export function createCaseLists({ api, store }: MemberContext, cache: CaseCache): CaseLists {
+  const watchers = new Set<{ filter: CaseFilter }>();
+  const latestLoads = new Map<string, symbol>();
+  const progressOf = (filter: CaseFilter): ListProgress | undefined =>
+    store.getState().cases.lists[listKeyOf(filter)];
+
+  async function fetchPages(filter: CaseFilter, from: Loaded, total: number): Promise<Loaded> {
+    let loaded = from;
+    do {
+      const askedAt = cache.mark();
+      const limit = Math.min(total - loaded.count, LIMITS.pageSize.max);
+      const { items, nextCursor } = await api.cases({
+        ...filter,
+        limit,
+        cursor: loaded.nextCursor ?? undefined,
+      });
+      cache.receive(items, askedAt);
+      loaded = {
+        count: loaded.count + items.length,
+        last: items.at(-1) ?? loaded.last,
+        nextCursor,
+      };
+    } while (loaded.nextCursor && loaded.count < total);
+    return loaded;
+  }
+
+  async function show(filter: CaseFilter, from: Loaded, total: number): Promise<void> {
+    const key = listKeyOf(filter);
+    const thisLoad = Symbol(key);
+    latestLoads.set(key, thisLoad);
+    const report = (change: Partial<ListProgress>): void => {
+      if (latestLoads.get(key) === thisLoad) store.dispatch(listChanged({ key, ...change }));
+    };
+    report({ isLoading: true });
+    try {
+      report({ loaded: await fetchPages(filter, from, total), isLoading: false, failure: null });
+    } catch (error) {
+      report({ isLoading: false, failure: failureCodeOf(error) });
+      throw error;
+    }
+  }
+
+  const reload = (filter: CaseFilter): Promise<void> =>
+    show(
+      filter,
+      NOTHING,
+      Math.max(progressOf(filter)?.loaded?.count ?? 0, LIMITS.pageSize.default),
+    );
+
+  return {
+    watch(filter) {
+      const watcher = { filter };
+      const key = listKeyOf(filter);
+      watchers.add(watcher);
+      inBackground(reload(filter));
+      return () => {
+        watchers.delete(watcher);
+        if ([...watchers].some((other) => listKeyOf(other.filter) === key)) return;
+        latestLoads.delete(key);
+        store.dispatch(listForgotten(key));
+      };
+    },
+    async loadMore(filter) {
+      const { loaded, isLoading } = progressOf(filter) ?? {};
+      if (loaded?.nextCursor && !isLoading)
+        await show(filter, loaded, loaded.count + LIMITS.pageSize.default);
+    },
+    reloadWatched: () => Promise.all([...watchers].map(({ filter }) => reload(filter))),
+    prefetch: (filter, count) => fetchPages(filter, NOTHING, count),
+  };
+}

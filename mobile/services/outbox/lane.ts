@@ -1,0 +1,81 @@
+import type { MemberContext } from '../context';
+import { watchState } from '../store/store';
+import { coalesced, inBackground } from '../tasks';
+import type { Delivery, OutboxItem, QueuedPhoto } from './items';
+import type { Ledger } from './ledger';
+
+const DISK_ERROR_PAUSE_MS = 5_000;
+
+/** The next thing to send: an item's text, or one of its photos. */
+export interface Parcel<Part extends Delivery> {
+  item: OutboxItem;
+  part: Part;
+}
+
+/** The first unsent item of each case, unless it is stuck. It holds back only its own case. */
+export function textsInLine(items: OutboxItem[]): Parcel<OutboxItem>[] {
+  const firstByCase = new Map<string, OutboxItem>();
+  for (const item of items) {
+    if (item.state !== 'sent' && !firstByCase.has(item.caseId)) firstByCase.set(item.caseId, item);
+  }
+  return [...firstByCase.values()]
+    .filter(({ state }) => state === 'waiting')
+    .map((item) => ({ item, part: item }));
+}
+
+export function photosInLine(items: OutboxItem[]): Parcel<QueuedPhoto>[] {
+  return items
+    .filter(({ state }) => state === 'sent')
+    .flatMap((item) =>
+      item.photos.filter(({ state }) => state === 'waiting').map((part) => ({ item, part })),
+    );
+}
+
+export interface LanePlan<Part extends Delivery> {
+  name: string;
+  inLine(items: OutboxItem[]): Parcel<Part>[];
+  /** Makes one attempt, and notes its outcome in the ledger. */
+  deliver(parcel: Parcel<Part>): Promise<void>;
+}
+
+/** Sends parcels one at a time, oldest first, whenever one is due. One browser tab sends at a time. */
+export function startLane<Part extends Delivery>(
+  { device, connection, store, member, closed, onClose }: MemberContext,
+  ledger: Ledger,
+  { name, inLine, deliver }: LanePlan<Part>,
+): void {
+  const { clock } = device;
+  let cancelTimer = (): void => undefined;
+  const sendable = (): Parcel<Part>[] =>
+    closed.aborted || connection.get() === 'offline' ? [] : inLine(ledger.items());
+  const nextDue = (): Parcel<Part> | undefined =>
+    sendable().find(({ part }) => part.notBefore <= clock.now());
+
+  async function drain(): Promise<void> {
+    await ledger.reload();
+    for (let parcel = nextDue(); parcel; parcel = nextDue()) {
+      // Another tab may have just discarded or held back the item.
+      await ledger.reload([parcel.item.id]);
+      if (ledger.items().includes(parcel.item)) await deliver(parcel);
+    }
+  }
+
+  const run = coalesced(async () => {
+    cancelTimer();
+    let pause = 0;
+    try {
+      if (nextDue()) await device.withLock(`outbox-${name}-${member().id}`, drain);
+    } catch {
+      pause = DISK_ERROR_PAUSE_MS;
+    }
+    const earliest = Math.min(...sendable().map(({ part }) => part.notBefore));
+    if (earliest < Infinity)
+      cancelTimer = clock.after(Math.max(earliest - clock.now(), pause), poke);
+  });
+  const poke = (): void => inBackground(run());
+
+  onClose(watchState(store, (state) => state.outbox.items, poke));
+  onClose(connection.subscribe(poke));
+  onClose(() => cancelTimer());
+  poke();
+}

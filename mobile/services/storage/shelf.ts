@@ -1,0 +1,46 @@
+import type { KeyValues } from '../device/types';
+
+/** The format of every stored value. A change to one needs a new number and a migration. */
+export const STORAGE_FORMAT = 1;
+
+/** The values under one key prefix, by name. */
+export interface Shelf<Value> {
+  /** All of them, or those named. Absent ones are left out. */
+  read(names?: string[]): Promise<Map<string, Value>>;
+  write(entries: [name: string, value: Value][]): Promise<void>;
+  remove(names: string[]): Promise<void>;
+  clear(): Promise<void>;
+  onOutsideChange(listener: (names: string[]) => void): () => void;
+}
+
+export function openShelf<Value>(keyValues: KeyValues, ...path: string[]): Shelf<Value> {
+  // The format is in the key, so a release never reads or overwrites a newer release's values.
+  const prefix = `v${STORAGE_FORMAT}/${path.join('/')}/`;
+  const keyOf = (name: string): string => prefix + name;
+  const namesIn = (keys: readonly string[]): string[] =>
+    keys.filter((key) => key.startsWith(prefix)).map((key) => key.slice(prefix.length));
+  const allNames = async (): Promise<string[]> => namesIn(await keyValues.keys());
+  const remove = (names: string[]): Promise<void> => keyValues.removeMany(names.map(keyOf));
+
+  return {
+    async read(wanted) {
+      const names = wanted ?? (await allNames());
+      const texts = await keyValues.getMany(names.map(keyOf));
+      const values = new Map<string, Value>();
+      names.forEach((name, index) => {
+        const text = texts[index];
+        if (text) values.set(name, JSON.parse(text) as Value);
+      });
+      return values;
+    },
+    write: (entries) =>
+      keyValues.setMany(entries.map(([name, value]) => [keyOf(name), JSON.stringify(value)])),
+    remove,
+    clear: async () => remove(await allNames()),
+    onOutsideChange: (listener) =>
+      keyValues.onOutsideChange((keys) => {
+        const names = namesIn(keys);
+        if (names.length > 0) listener(names);
+      }),
+  };
+}
