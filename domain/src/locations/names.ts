@@ -23,8 +23,8 @@ const UNSPLIT_LETTERS = new RegExp(`[${Object.keys(PLAIN_SPELLING).join('')}]`, 
 /** Text without letter case or accents, for searching and ordering. */
 export function foldText(text: string): string {
   return text
+    .normalize('NFKD')
     .toLowerCase()
-    .normalize('NFD')
     .replace(/[\u0300-\u036f]/g, '')
     .replace(UNSPLIT_LETTERS, (letter) => PLAIN_SPELLING[letter] ?? letter);
 }

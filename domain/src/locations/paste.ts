@@ -51,7 +51,8 @@ function splitRows(
   if (separator === 'path') return splitLines(/›|-?>/);
 
   const delimiter = DELIMITERS[separator];
-  const spacedQuote = new RegExp(`(^|${delimiter}) +"`, 'gm');
+  // A doubled quote is inside a quoted name, where the space before it must stay.
+  const spacedQuote = new RegExp(`(^|${delimiter}) +"(?!")`, 'gm');
   const { data, errors } = Papa.parse<string[]>(text.replace(spacedQuote, '$1"'), {
     delimiter,
     newline: '\n',
@@ -61,12 +62,18 @@ function splitRows(
   return { rows: data, openQuotes: new Set(errors.map(({ row }) => row)) };
 }
 
-const withUnixLines = (text: string): string => text.replace(/\r\n?/g, '\n');
+/** Rows copied from a chat come between code fences. Those count as empty rows. */
+function plainLines(text: string): string {
+  return text.replace(/\r\n?/g, '\n').replace(/^```\w*$/gm, '');
+}
 
 export function detectSeparator(text: string): Separator {
-  const sample = withUnixLines(text.slice(0, DETECTION_SAMPLE));
-  // Names hold commas and semicolons, but hardly ever these.
-  if (sample.includes('›') && !/\S\t+\S/.test(sample)) return 'path';
+  const sample = plainLines(text.slice(0, DETECTION_SAMPLE));
+  const lines = sample.split('\n').filter((line) => line.trim());
+  const isCommon = (mark: RegExp): boolean =>
+    lines.filter((line) => mark.test(line)).length * 2 >= Math.max(lines.length, 1);
+  // Names hold commas and semicolons, but hardly ever a tab or a ›. One stray mark decides nothing.
+  if (isCommon(/›/) && !isCommon(/\S *\t\s*\S/)) return 'path';
 
   let best: Separator = 'none';
   let bestScore = 0;
@@ -74,7 +81,9 @@ export function detectSeparator(text: string): Separator {
     const { rows } = splitRows(sample, separator);
     const padded = rows.filter((cells) => cells.length > 1 && cells.some((cell) => cell.trim()));
     const divided = padded.filter((cells) => tidyCells(cells).length > 1);
-    if (separator === 'tab' && divided.length * 2 > padded.length) return separator;
+    if (separator === 'tab' && isCommon(/\t/) && divided.length * 2 > padded.length) {
+      return separator;
+    }
     const score = divided.length * 2 + padded.length;
     if (score > bestScore) [best, bestScore] = [separator, score];
   }
@@ -83,7 +92,7 @@ export function detectSeparator(text: string): Separator {
 
 /** The rows that are not empty. */
 export function readRows(text: string, separator: Separator): PastedRow[] {
-  const { rows, openQuotes } = splitRows(withUnixLines(text), separator);
+  const { rows, openQuotes } = splitRows(plainLines(text), separator);
   return rows
     .map((cells, index) => ({
       number: index + 1,

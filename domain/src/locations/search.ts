@@ -36,9 +36,15 @@ function wordsOf(text: string): string[] {
   return foldText(text).split(WORD_BREAKS).filter(Boolean);
 }
 
+// "X-Ray" and "Mary's" are also typed without their marks.
+function searchableForm(name: string): string {
+  const marked = name.split(' ').filter((word) => /[.'’-]./.test(word));
+  return wordsOf([name, ...marked.map((word) => word.replace(/[.'’-]/g, ''))].join(' ')).join(' ');
+}
+
 /** Finds nodes whose whole path holds every word of a query, best matches first. */
 export function createLocationSearch({ nodes }: LocationTree): LocationSearch {
-  const names = nodes.map(({ location }) => wordsOf(location.name).join(' '));
+  const names = nodes.map(({ location }) => searchableForm(location.name));
   const parents = Int32Array.from(nodes, ({ parent }) => parent?.position ?? -1);
   // Typing changes one word at a time, so the last query's other words are scored already.
   let lastScores = new Map<string, Uint8Array>();
