@@ -42,7 +42,7 @@ export function createAccount(device: Device): Account {
   const connection = watchConnection(device);
   const anonymous = createApi(createHttp(device, { onOutcome: connection.noteOutcome }));
   const shelf = openShelf<StoredSession>(device.keyValues, 'session');
-  const farewells = createFarewells(device);
+  const farewells = createFarewells(device, connection);
   const inTurn = pLimit(1);
   const current = (): Session | null => state.get().session;
 

@@ -1,3 +1,4 @@
+import type { Connection } from '../api/connection';
 import { createApi } from '../api/endpoints';
 import { failureCodeOf } from '../api/failure';
 import { createHttp } from '../api/http';
@@ -11,13 +12,13 @@ export interface Farewells {
   send(): Promise<void>;
 }
 
-export function createFarewells(device: Device): Farewells {
+export function createFarewells(device: Device, connection: Connection): Farewells {
   const tokens = openShelf<string>(device.keyValues, 'signed-out');
   return {
     add: (token) => tokens.write([[device.newId(), token]]),
     send: coalesced(async () => {
       for (const [name, token] of await tokens.read()) {
-        await createApi(createHttp(device, { token }))
+        await createApi(createHttp(device, { token, onOutcome: connection.noteOutcome }))
           .signOut()
           .catch((error: unknown) => {
             if (failureCodeOf(error) !== 'unauthenticated') throw error;

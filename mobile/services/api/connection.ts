@@ -44,7 +44,9 @@ export function watchConnection(device: Device): Connection {
       .then(
         () => setStatus('online'),
         () => {
-          if (timesReached === reachedBefore) setStatus(isHintedOnline ? 'unreachable' : 'offline');
+          // News since the probe began outranks it. While the server is out of reach, probing goes on.
+          if (timesReached !== reachedBefore && status.get() === 'online') return;
+          setStatus(isHintedOnline ? 'unreachable' : 'offline');
         },
       )
       .finally(() => (probing = null));

@@ -26,7 +26,8 @@ export interface HttpOptions {
 
 function failureOf({ status, data, headers }: AxiosResponse): Failure {
   if (status === 429) {
-    const seconds = Number(headers['retry-after']) || DEFAULT_RETRY_AFTER_S;
+    const told = Number(headers['retry-after']);
+    const seconds = told > 0 ? told : DEFAULT_RETRY_AFTER_S;
     return new Failure('rate_limited', { retryAfterMs: seconds * 1000 });
   }
   // A reverse proxy refuses a large body in its own words.

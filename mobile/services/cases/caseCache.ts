@@ -3,6 +3,7 @@ import { shallowEqual } from 'react-redux';
 import { failureCodeOf } from '../api/failure';
 import type { MemberContext } from '../context';
 import { entriesDropped, entriesStored, photoArrived, type CaseEntry } from '../store/casesSlice';
+import { inBackground } from '../tasks';
 
 export interface CaseCache {
   entry(id: string): CaseEntry | undefined;
@@ -10,6 +11,7 @@ export interface CaseCache {
   mark(): number;
   receive(records: (Case | CaseDetail)[], askedAt: number): void;
   receivePhoto(photo: Photo): void;
+  isConfirmedSince(id: string, since: number): boolean;
   /** Drops the cases that no reply has named since the mark. */
   dropUnconfirmed(since: number): void;
   /** Fetches a case whole. One that is no longer the member's to see is dropped. */
@@ -25,7 +27,15 @@ function entryOf(record: Case | CaseDetail, known: CaseEntry | undefined): CaseE
   return { summary, timeline: { events, photos, updatedAt: record.updatedAt } };
 }
 
-export function createCaseCache({ api, store }: MemberContext): CaseCache {
+function isAheadOf({ timeline }: CaseEntry, known: CaseEntry | undefined): boolean {
+  if (!timeline || (known && timeline.updatedAt < known.summary.updatedAt)) return false;
+  return (
+    timeline.updatedAt !== known?.timeline?.updatedAt ||
+    timeline.photos.length > known.timeline.photos.length
+  );
+}
+
+export function createCaseCache({ api, store, storage, onClose }: MemberContext): CaseCache {
   const confirmedAt = new Map<string, number>();
   let lastMark = 0;
   const mark = (): number => ++lastMark;
@@ -57,9 +67,20 @@ export function createCaseCache({ api, store }: MemberContext): CaseCache {
     if (unconfirmed.length > 0) store.dispatch(entriesDropped(unconfirmed));
   }
 
+  // The tab that sends an item gets the reply. Without it, the case would vanish from this one.
+  async function followSender(ids: string[]): Promise<void> {
+    const queuedIds = new Set(store.getState().outbox.items.map(({ caseId }) => caseId));
+    const stored = await storage.cachedCases.read(ids.filter((id) => queuedIds.has(id)));
+    const ahead = [...stored.values()].filter((next) => isAheadOf(next, entry(next.summary.id)));
+    for (const { summary } of ahead) confirmedAt.set(summary.id, mark());
+    if (ahead.length > 0) store.dispatch(entriesStored(ahead));
+  }
+
+  onClose(storage.cachedCases.onOutsideChange((ids) => inBackground(followSender(ids))));
   return {
     entry,
     mark,
+    isConfirmedSince,
     receive,
     receivePhoto(photo) {
       confirmedAt.set(photo.caseId, mark());

@@ -59,6 +59,18 @@ export function createCaseSync(
     await images.prune(watchedIds());
   });
 
+  // A case with unsent work stays at hand when it leaves the lists, as after a lost Accept.
+  async function loadQueuedFor(since: number): Promise<void> {
+    const { items } = store.getState().outbox;
+    const ids = new Set(items.map(({ caseId }) => caseId));
+    for (const { kind, state, caseId } of items) {
+      if ((kind === 'report' && state !== 'sent') || cache.isConfirmedSince(caseId, since)) {
+        ids.delete(caseId);
+      }
+    }
+    await pLimit(3).map(ids, loadIfVisible);
+  }
+
   const refresh = coalesced(async () => {
     const startedAt = cache.mark();
     const status = [...UNFINISHED_STATUSES];
@@ -70,6 +82,7 @@ export function createCaseSync(
         lists.prefetch({ status, assignee: member().id }, ASSIGNED_CASES_KEPT),
       ...watchedIds().map(loadIfVisible),
     ]);
+    await loadQueuedFor(startedAt);
     cache.dropUnconfirmed(startedAt);
     store.dispatch(directoryChanged({ refreshedAt: device.clock.now() }));
     inBackground(fillIn());

@@ -1,6 +1,7 @@
 import { cleanText, type Priority } from '@janitorial/domain';
 import type { MemberContext } from '../context';
 import { isSameReport, textOf } from '../outbox/items';
+import { holdsPhotos } from '../outbox/replay';
 import type { LocalPhoto, LocalPhotos } from '../photos/localPhotos';
 import { coalesced, inBackground } from '../tasks';
 
@@ -52,18 +53,25 @@ export async function openDrafts(
   const drafts = await storage.drafts.read();
   const unsaved = new Set<string>();
   const dropped: LocalPhoto[] = [];
+  const failures = new Map<string, unknown>();
 
+  async function saveOne(name: string): Promise<void> {
+    const draft = drafts.get(name);
+    if (draft) await storage.keep(() => storage.drafts.write([[name, draft]]));
+    else await storage.drafts.remove([name]);
+    if (drafts.get(name) === draft) unsaved.delete(name);
+    failures.delete(name);
+  }
+
+  // A draft that does not fit on the disk must not keep a submitted one from being cleared.
   const save = coalesced(async () => {
     for (const name of [...unsaved]) {
-      const draft = drafts.get(name);
-      if (draft) await storage.keep(() => storage.drafts.write([[name, draft]]));
-      else await storage.drafts.remove([name]);
-      if (drafts.get(name) === draft) unsaved.delete(name);
+      await saveOne(name).catch((error: unknown) => failures.set(name, error));
     }
     if (unsaved.size === 0) inBackground(photos.release(dropped.splice(0)));
   });
 
-  function put(name: string, draft: Draft | null): Promise<void> {
+  async function put(name: string, draft: Draft | null): Promise<void> {
     const keptPaths = draft?.photos.map(({ path }) => path) ?? [];
     dropped.push(
       ...(drafts.get(name)?.photos.filter(({ path }) => !keptPaths.includes(path)) ?? []),
@@ -71,20 +79,23 @@ export async function openDrafts(
     if (draft && !isBlank(draft)) drafts.set(name, draft);
     else drafts.delete(name);
     unsaved.add(name);
-    return save();
+    await save();
+    if (failures.has(name)) throw failures.get(name);
   }
 
   /** Null if the draft's id is unused; else whether it was submitted just as it is. */
   function wasSubmitted(draft: Draft): boolean | null {
     const { cases, outbox } = store.getState();
     const item = outbox.items.find(({ id }) => id === draft.id);
+    const entry = cases.entries[draft.kind === 'report' ? draft.id : draft.caseId];
+    const hasAllPhotos = (): boolean => holdsPhotos(item, entry, draft.photos);
     if (draft.kind === 'report') {
-      const namesake = item?.kind === 'report' ? item.payload : cases.entries[draft.id]?.summary;
-      return namesake ? isSameReport(namesake, draft) : null;
+      const namesake = item?.kind === 'report' ? item.payload : entry?.summary;
+      return namesake ? isSameReport(namesake, draft) && hasAllPhotos() : null;
     }
-    const event = cases.entries[draft.caseId]?.timeline?.events.find(({ id }) => id === draft.id);
+    const event = entry?.timeline?.events.find(({ id }) => id === draft.id);
     const text = item ? textOf(item) : event && (event.text ?? '');
-    return text === undefined ? null : text === cleanText(draft.text);
+    return text === undefined ? null : cleanText(text) === cleanText(draft.text) && hasAllPhotos();
   }
 
   // A kill between queueing and clearing leaves both. Only one may come back.

@@ -51,16 +51,15 @@ export function goneWith(items: OutboxItem[], target: OutboxItem): OutboxItem[] 
   return [target, ...later.filter(undoesCompletion).slice(0, 1)];
 }
 
-/** Moves a report, and all that is queued behind it, to a case id that is free. */
-export function withNewCaseId(
-  items: OutboxItem[],
-  reportId: string,
-  newId: () => string,
-): OutboxItem[] {
-  const report = items.find(({ id }) => id === reportId);
-  if (!report) return items;
+/** Gives an item an id that is free. All that is queued behind a report moves to its new id. */
+export function withFreeId(items: OutboxItem[], id: string, newId: () => string): OutboxItem[] {
+  const target = items.find((item) => item.id === id);
+  if (!target) return items;
+  if (target.kind === 'action') {
+    return withItem(items, id, () => ({ ...target, payload: { ...target.payload, id: newId() } }));
+  }
   const caseId = newId();
-  const moving = goneWith(items, report);
+  const moving = goneWith(items, target);
   return items.map((item) => {
     if (!moving.includes(item)) return item;
     const moved = { ...withPhotos(item, (photo) => ({ ...photo, id: newId() })), caseId };

@@ -4,7 +4,7 @@ import type { MemberContext } from '../context';
 import { uploadChanged } from '../store/outboxSlice';
 import { watchState } from '../store/store';
 import { coalesced, inBackground } from '../tasks';
-import { breakChainAfter, withItem, withNewCaseId, withPhotos, withoutPhotos } from './chain';
+import { breakChainAfter, withFreeId, withItem, withPhotos, withoutPhotos } from './chain';
 import type { OutboxItem, QueuedPhoto } from './items';
 import { photosInLine, startLane, textsInLine, type Parcel } from './lane';
 import type { Ledger } from './ledger';
@@ -34,19 +34,17 @@ export function startCourier(
     edit: (item: OutboxItem) => OutboxItem,
   ): Promise<void> {
     await saveCache();
-    await ledger.change(caseId, (items) => withItem(items, id, edit));
+    await ledger.note(caseId, (items) => withItem(items, id, edit));
   }
 
   const asSent = (item: OutboxItem): OutboxItem => ({ ...item, state: 'sent', lastError: null });
 
-  async function noteTextFailure(
-    { id, caseId, kind }: OutboxItem,
-    failure: Failure,
-  ): Promise<void> {
-    if (failure.code === 'id_taken' && kind === 'report') {
-      return ledger.change(caseId, (items) => withNewCaseId(items, id, device.newId));
+  async function noteTextFailure({ id, caseId }: OutboxItem, failure: Failure): Promise<void> {
+    // A new id must be on disk before it is used, or a restart would send the item under a third.
+    if (failure.code === 'id_taken') {
+      return ledger.change(caseId, (items) => withFreeId(items, id, device.newId));
     }
-    await ledger.change(caseId, (items) => {
+    await ledger.note(caseId, (items) => {
       const noted = withItem(items, id, (item) =>
         item.state === 'waiting' ? afterFailure(item, failure, device.clock.now()) : item,
       );
@@ -99,11 +97,12 @@ export function startCourier(
     } catch (error) {
       const failure = await chargeOf(error);
       if (!failure) return;
+      const isIdTaken = failure.code === 'id_taken';
       const noted = (photo: QueuedPhoto): QueuedPhoto =>
-        failure.code === 'id_taken'
+        isIdTaken
           ? { ...photo, id: device.newId() }
           : afterFailure(photo, failure, device.clock.now());
-      return ledger.change(item.caseId, (items) =>
+      return (isIdTaken ? ledger.change : ledger.note)(item.caseId, (items) =>
         withItem(items, item.id, (stored) =>
           withPhotos(stored, (photo) => (photo.id === part.id ? noted(photo) : photo)),
         ),
@@ -127,7 +126,7 @@ export function startCourier(
 
   const wake = (): void =>
     inBackground(
-      ledger.change(null, (items) => items.map((item) => withPhotos(afterWake(item), afterWake))),
+      ledger.note(null, (items) => items.map((item) => withPhotos(afterWake(item), afterWake))),
     );
 
   onClose(

@@ -1,5 +1,12 @@
 // The stored form of the outbox. Later releases must keep reading it: see docs/offline.md.
-import { cleanText, type Case, type CaseAction, type NewCase } from '@janitorial/domain';
+import {
+  cleanText,
+  eventContentOf,
+  type Case,
+  type CaseAction,
+  type CaseEvent,
+  type NewCase,
+} from '@janitorial/domain';
 import type { FailureCode } from '../api/failure';
 import type { LocalPhoto } from '../photos/localPhotos';
 
@@ -15,6 +22,7 @@ export interface Delivery {
 export type QueuedPhoto = LocalPhoto & Delivery;
 
 interface ItemBase extends Delivery {
+  /** The id that the item was queued under. It stays if the payload needs a new one. */
   id: string;
   caseId: string;
   /** Kept so that the item can be shown when its case no longer can. */
@@ -83,5 +91,18 @@ export function isSameReport(a: ReportContent, b: ReportContent): boolean {
     cleanText(a.description ?? '') === cleanText(b.description ?? '') &&
     a.locationId === b.locationId &&
     a.priority === b.priority
+  );
+}
+
+/** The id alone is not enough: two tabs can submit different text from one draft. */
+export function isEventOf(action: CaseAction, event: CaseEvent): boolean {
+  if (event.id !== action.id) return false;
+  const content = eventContentOf(action, event.actorId);
+  return (
+    content.type === event.type &&
+    cleanText(content.text ?? '') === (event.text ?? '') &&
+    content.assigneeId === event.assigneeId &&
+    content.plannedDate === event.plannedDate &&
+    content.estimatedMinutes === event.estimatedMinutes
   );
 }

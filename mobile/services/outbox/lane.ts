@@ -3,6 +3,7 @@ import { watchState } from '../store/store';
 import { coalesced, inBackground } from '../tasks';
 import type { Delivery, OutboxItem, QueuedPhoto } from './items';
 import type { Ledger } from './ledger';
+import { waitLeft } from './retryPolicy';
 
 const DISK_ERROR_PAUSE_MS = 5_000;
 
@@ -49,7 +50,7 @@ export function startLane<Part extends Delivery>(
   const sendable = (): Parcel<Part>[] =>
     closed.aborted || connection.get() === 'offline' ? [] : inLine(ledger.items());
   const nextDue = (): Parcel<Part> | undefined =>
-    sendable().find(({ part }) => part.notBefore <= clock.now());
+    sendable().find(({ part }) => waitLeft(part, clock.now()) === 0);
 
   async function drain(): Promise<void> {
     await ledger.reload();
@@ -68,9 +69,8 @@ export function startLane<Part extends Delivery>(
     } catch {
       pause = DISK_ERROR_PAUSE_MS;
     }
-    const earliest = Math.min(...sendable().map(({ part }) => part.notBefore));
-    if (earliest < Infinity)
-      cancelTimer = clock.after(Math.max(earliest - clock.now(), pause), poke);
+    const wait = Math.min(...sendable().map(({ part }) => waitLeft(part, clock.now())));
+    if (wait < Infinity) cancelTimer = clock.after(Math.max(wait, pause), poke);
   });
   const poke = (): void => inBackground(run());
 

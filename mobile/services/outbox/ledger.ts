@@ -1,8 +1,13 @@
 import type { MemberContext } from '../context';
-import type { LocalPhotos } from '../photos/localPhotos';
+import type { LocalPhoto, LocalPhotos } from '../photos/localPhotos';
 import { itemsMirrored } from '../store/outboxSlice';
 import { inBackground } from '../tasks';
 import { oldestFirst, type OutboxItem } from './items';
+
+// Deleting a photo's file reads the whole outbox, so a long queue deletes several at a time.
+const ITEMS_READ_PER_FILE = 10;
+
+type Edit = (items: OutboxItem[]) => OutboxItem[];
 
 /** The outbox on disk, one key per item, and its mirror in the store. The disk is the truth. */
 export interface Ledger {
@@ -10,10 +15,15 @@ export interface Ledger {
   /** Reads all items again, or those named. */
   reload(ids?: string[]): Promise<void>;
   /**
-   * Edits the items of one case, or of all, as the disk has them now.
+   * Edits the items of one case as the disk has them now, or rejects with `storage_full`.
    * An item that is sent and has no photos left is removed.
    */
-  change(caseId: string | null, edit: (items: OutboxItem[]) => OutboxItem[]): Promise<void>;
+  change(caseId: string, edit: Edit): Promise<void>;
+  /**
+   * Records how sending went, for one case or for all. On a full disk the note is kept in memory:
+   * losing it costs only a repeat, and sending is what makes room.
+   */
+  note(caseId: string | null, edit: Edit): Promise<void>;
 }
 
 const isSame = (a: OutboxItem | undefined, b: OutboxItem): boolean =>
@@ -24,6 +34,14 @@ export function createLedger(context: MemberContext, photos: LocalPhotos): Ledge
   const items = (): OutboxItem[] => store.getState().outbox.items;
   const alone = (task: () => Promise<void>): Promise<void> =>
     device.withLock(`outbox-write-${member().id}`, task);
+  const unsaved = new Map<string, { stored: OutboxItem | undefined; noted: OutboxItem }>();
+  const unlisted: LocalPhoto[] = [];
+
+  // A note lapses when another tab changes its item.
+  function withNote(stored: OutboxItem): OutboxItem {
+    const note = unsaved.get(stored.id);
+    return note && isSame(note.stored, stored) ? note.noted : stored;
+  }
 
   function mirror(replaced: string[], present: OutboxItem[]): void {
     const next = new Map(items().map((item) => [item.id, item]));
@@ -34,42 +52,58 @@ export function createLedger(context: MemberContext, photos: LocalPhotos): Ledge
     if (removed.length + changed.length > 0) store.dispatch(itemsMirrored([...next.values()]));
   }
 
+  function releasePhotos(before: OutboxItem[], after: OutboxItem[]): void {
+    const keptPaths = new Set(after.flatMap((item) => item.photos.map(({ path }) => path)));
+    unlisted.push(
+      ...before.flatMap((item) => item.photos).filter(({ path }) => !keptPaths.has(path)),
+    );
+    if (unlisted.length * ITEMS_READ_PER_FILE >= items().length) {
+      inBackground(photos.release(unlisted.splice(0)));
+    }
+  }
+
   const reload = (ids?: string[]): Promise<void> =>
     alone(async () => {
       const stored = await storage.outbox.read(ids);
-      mirror(ids ?? items().map(({ id }) => id), [...stored.values()]);
+      mirror(ids ?? items().map(({ id }) => id), [...stored.values()].map(withNote));
     });
 
-  const change: Ledger['change'] = (caseId, edit) =>
+  const apply = (caseId: string | null, edit: Edit, mustBeSaved: boolean): Promise<void> =>
     alone(async () => {
       const ids = items()
         .filter((item) => caseId === null || item.caseId === caseId)
         .map(({ id }) => id);
       const stored = await storage.outbox.read(ids);
       const before = [...stored.values()].sort(oldestFirst);
-      const after = edit(before).filter((item) => item.state !== 'sent' || item.photos.length > 0);
+      const after = edit(before.map(withNote)).filter(
+        (item) => item.state !== 'sent' || item.photos.length > 0,
+      );
 
       // Later items first and removals last: a kill in between must not set a broken chain loose.
       const changed = after.filter((item) => !isSame(stored.get(item.id), item)).reverse();
-      if (changed.length > 0)
-        await storage.keep(() => storage.outbox.write(changed.map((item) => [item.id, item])));
-      const keptIds = new Set(after.map(({ id }) => id));
-      await storage.outbox.remove(
-        before
-          .map(({ id }) => id)
-          .filter((id) => !keptIds.has(id))
-          .reverse(),
-      );
-      mirror(ids, after);
+      const write = (): Promise<void> =>
+        storage.outbox.write(changed.map((item) => [item.id, item]));
+      let isSaved = true;
+      if (mustBeSaved) await storage.keep(write);
+      else await write().catch(() => (isSaved = false));
+      ids.forEach((id) => unsaved.delete(id));
+      for (const noted of isSaved ? [] : changed) {
+        unsaved.set(noted.id, { stored: stored.get(noted.id), noted });
+      }
 
-      const keptPaths = new Set(after.flatMap((item) => item.photos.map(({ path }) => path)));
-      inBackground(
-        photos.release(
-          before.flatMap((item) => item.photos).filter(({ path }) => !keptPaths.has(path)),
-        ),
-      );
+      const keptIds = new Set(after.map(({ id }) => id));
+      const goneIds = before.map(({ id }) => id).filter((id) => !keptIds.has(id));
+      await storage.outbox.remove(goneIds.reverse());
+      mirror(ids, after);
+      releasePhotos(before, after);
     });
 
   onClose(storage.outbox.onOutsideChange((ids) => inBackground(reload(ids))));
-  return { items, reload, change };
+  onClose(() => inBackground(photos.release(unlisted.splice(0))));
+  return {
+    items,
+    reload,
+    change: (caseId, edit) => apply(caseId, edit, true),
+    note: (caseId, edit) => apply(caseId, edit, false),
+  };
 }

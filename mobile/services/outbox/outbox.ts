@@ -1,39 +1,16 @@
-import type { CaseAction, NewCase } from '@janitorial/domain';
-import type { FailureCode } from '../api/failure';
 import type { CaseCache } from '../cases/caseCache';
 import type { MemberContext } from '../context';
-import type { LocalPhoto } from '../photos/localPhotos';
-import { placeUsed, type Place } from '../store/placesSlice';
+import type { Place } from '../store/placesSlice';
 import { breakChainAfter, goneWith, withItem, withPhotos, withoutPhotos } from './chain';
-import {
-  UNTRIED,
-  isLink,
-  isSameReport,
-  isStuck,
-  refusedAs,
-  type ActionItem,
-  type OutboxItem,
-  type PlaceNames,
-  type QueuedPhoto,
-} from './items';
+import { createIntake, type Intake } from './intake';
+import { isLink, isStuck, type OutboxItem, type PlaceNames, type QueuedPhoto } from './items';
 import type { Ledger } from './ledger';
 import { afterRetry } from './retryPolicy';
 
-export interface ActionOrder {
-  caseId: string;
-  caseTitle: string;
-  action: CaseAction;
-  /** The queued link that the action's version was counted on from. */
-  afterLinkId?: string | null;
-  assigneeName?: string | null;
-  photos?: LocalPhoto[];
-}
+export type { ActionOrder } from './intake';
 
 /** The one write path for cases. Each call resolves once its change is on disk. */
-export interface Outbox {
-  /** Answers with the case's id, which is a new one if the report's own was taken. */
-  queueReport(report: NewCase, names: PlaceNames, photos: LocalPhoto[]): Promise<string>;
-  queueAction(order: ActionOrder): Promise<void>;
+export interface Outbox extends Intake {
   retry(item: OutboxItem): Promise<void>;
   /** Sends a refused link again on the version that the user now sees. */
   resend(item: OutboxItem, version: number): Promise<void>;
@@ -47,112 +24,20 @@ export function photosDiscardedWith(item: OutboxItem): QueuedPhoto[] {
   return item.state === 'sent' && stuck.length > 0 ? stuck : item.photos;
 }
 
-export function createOutbox(
-  { device, store }: MemberContext,
-  ledger: Ledger,
-  cache: CaseCache,
-): Outbox {
-  const queued = (photos: LocalPhoto[]): QueuedPhoto[] =>
-    photos.map((photo) => ({ ...photo, ...UNTRIED }));
-  const nextTime = (): number =>
-    Math.max(device.clock.now(), (ledger.items().at(-1)?.queuedAt ?? 0) + 1);
+export function createOutbox(context: MemberContext, ledger: Ledger, cache: CaseCache): Outbox {
   const edit = (
     { id, caseId }: OutboxItem,
     change: (item: OutboxItem) => OutboxItem,
   ): Promise<void> => ledger.change(caseId, (items) => withItem(items, id, change));
 
-  async function queueReport(
-    report: NewCase,
-    names: PlaceNames,
-    photos: LocalPhoto[],
-  ): Promise<string> {
-    let isIdTaken = false;
-    // Another tab may have queued the same draft.
-    await ledger.reload([report.id]);
-    await ledger.change(report.id, (items) => {
-      const twin = ledger.items().find(({ id }) => id === report.id);
-      const namesake = twin?.kind === 'report' ? twin.payload : cache.entry(report.id)?.summary;
-      const listedIds = [
-        ...(twin?.photos ?? []),
-        ...(cache.entry(report.id)?.timeline?.photos ?? []),
-      ].map(({ id }) => id);
-      if (namesake) {
-        isIdTaken =
-          !isSameReport(namesake, report) || photos.some(({ id }) => !listedIds.includes(id));
-        return items;
-      }
-      const ids = { id: report.id, caseId: report.id, caseTitle: report.title };
-      return [
-        ...items,
-        {
-          ...UNTRIED,
-          ...ids,
-          ...names,
-          kind: 'report',
-          payload: report,
-          photos: queued(photos),
-          queuedAt: nextTime(),
-        },
-      ];
-    });
-    if (isIdTaken) {
-      const renamed = photos.map((photo) => ({ ...photo, id: device.newId() }));
-      return queueReport({ ...report, id: device.newId() }, names, renamed);
-    }
-    store.dispatch(placeUsed(report));
-    return report.id;
-  }
-
-  /** Why a new link can't be right, as far as the device can tell. */
-  function doubtAbout(
-    { caseId, action, afterLinkId }: ActionOrder,
-    items: OutboxItem[],
-  ): FailureCode | null {
-    if (action.type === 'commented') return null;
-    const entry = cache.entry(caseId);
-    if (entry && action.version < entry.summary.version) return 'version_conflict';
-    const isFounded =
-      !afterLinkId ||
-      items.some(({ id, state }) => id === afterLinkId && state !== 'refused') ||
-      entry?.timeline?.events.some(({ id }) => id === afterLinkId);
-    return isFounded ? null : 'chain_broken';
-  }
-
-  async function queueAction(order: ActionOrder): Promise<void> {
-    const { caseId, caseTitle, action, assigneeName = null, photos = [] } = order;
-    let isIdTaken = false;
-    await ledger.reload([action.id]);
-    await ledger.change(caseId, (items) => {
-      const twin = items.find(({ id }) => id === action.id);
-      if (twin) {
-        isIdTaken = JSON.stringify(twin.payload) !== JSON.stringify(action);
-        return items;
-      }
-      const doubt = doubtAbout(order, items);
-      const item: ActionItem = {
-        ...UNTRIED,
-        ...(doubt && refusedAs(doubt)),
-        id: action.id,
-        kind: 'action',
-        caseId,
-        caseTitle,
-        payload: action,
-        assigneeName,
-        photos: queued(photos),
-        queuedAt: nextTime(),
-      };
-      return [...items, item];
-    });
-    if (isIdTaken) await queueAction({ ...order, action: { ...action, id: device.newId() } });
-  }
-
   return {
-    queueReport,
-    queueAction,
+    ...createIntake(context, ledger, cache),
     // A link behind a broken one is released only by `resend`, which names its version.
     retry: (target) =>
-      edit(target, (item) =>
-        item.lastError === 'chain_broken' ? item : withPhotos(afterRetry(item), afterRetry),
+      ledger.note(target.caseId, (items) =>
+        withItem(items, target.id, (item) =>
+          item.lastError === 'chain_broken' ? item : withPhotos(afterRetry(item), afterRetry),
+        ),
       ),
     resend: (target, version) =>
       edit(target, (item) =>
@@ -166,8 +51,10 @@ export function createOutbox(
           ? afterRetry({ ...item, ...names, payload: { ...item.payload, siteId, locationId } })
           : item,
       ),
-    discard: ({ id, caseId }) =>
-      ledger.change(caseId, (items) => {
+    async discard({ id, caseId }) {
+      // Another tab may have just queued something that depends on the item.
+      await ledger.reload();
+      await ledger.change(caseId, (items) => {
         const target = items.find((item) => item.id === id);
         if (!target) return items;
         if (target.state === 'sent') {
@@ -178,6 +65,7 @@ export function createOutbox(
         }
         const goneIds = goneWith(items, target).map((item) => item.id);
         return breakChainAfter(items, id).filter((item) => !goneIds.includes(item.id));
-      }),
+      });
+    },
   };
 }

@@ -8,8 +8,10 @@ import {
   type EventContent,
   type Member,
 } from '@janitorial/domain';
+import type { LocalPhoto } from '../photos/localPhotos';
 import type { CaseEntry } from '../store/casesSlice';
 import {
+  isEventOf,
   isLink,
   isSameReport,
   type ActionItem,
@@ -53,11 +55,26 @@ export function isOnServer(item: OutboxItem, entry: CaseEntry | undefined): bool
   if (!entry) return false;
   return item.kind === 'report'
     ? isSameReport(item.payload, entry.summary)
-    : (entry.timeline?.events.some(({ id }) => id === item.payload.id) ?? false);
+    : (entry.timeline?.events.some((event) => isEventOf(item.payload, event)) ?? false);
 }
 
 export function hasPhoto(entry: CaseEntry | undefined, photoId: string): boolean {
   return entry?.timeline?.photos.some(({ id }) => id === photoId) ?? false;
+}
+
+/** Whether each photo is queued with the item or is on the server, as far as the device can tell. */
+export function holdsPhotos(
+  item: OutboxItem | undefined,
+  entry: CaseEntry | undefined,
+  photos: LocalPhoto[],
+): boolean {
+  const isUnknown = (!item || item.state === 'sent') && !entry?.timeline;
+  return (
+    isUnknown ||
+    photos.every(
+      ({ id, path }) => item?.photos.some((photo) => photo.path === path) || hasPhoto(entry, id),
+    )
+  );
 }
 
 const timeOf = (item: OutboxItem): string => new Date(item.queuedAt).toISOString();

@@ -4,13 +4,21 @@ import { UNTRIED, refusedAs, type Delivery } from './items';
 /** The wait after each failure but the last. */
 const WAITS_MS = [5_000, 30_000, 120_000, 120_000];
 
+const LONGEST_WAIT_MS = 15 * 60_000;
+
+/** A time further off than any wait was set before the clock was put back, and has passed. */
+export function waitLeft({ notBefore }: Delivery, now: number): number {
+  return notBefore - now > LONGEST_WAIT_MS ? 0 : Math.max(notBefore - now, 0);
+}
+
 export function afterFailure<Parcel extends Delivery>(
   parcel: Parcel,
   { code, details }: Failure,
   now: number,
 ): Parcel {
   if (code === 'rate_limited') {
-    return { ...parcel, lastError: code, notBefore: now + (details.retryAfterMs ?? 0) };
+    const told = Math.min(details.retryAfterMs ?? 0, LONGEST_WAIT_MS);
+    return { ...parcel, lastError: code, notBefore: now + told };
   }
   if (code !== 'network' && code !== 'internal') return { ...parcel, ...refusedAs(code) };
   const wait = WAITS_MS[parcel.attempts];

@@ -65,7 +65,8 @@ export function createSiteTrees({
 
   async function fetchTree(siteId: string): Promise<void> {
     const [treePath, tagPath] = pathsOf(siteId);
-    const storedTag = await files.readText(tagPath);
+    const hasTree = (await files.list(storage.folders.trees)).includes(treePath);
+    const storedTag = hasTree ? await files.readText(tagPath) : null;
     // Another tab may have stored a newer tree than this one shows.
     const isStoredShown = !opened.has(siteId) || shownTags.get(siteId) === storedTag;
     const fetched = await api.locations(siteId, isStoredShown ? storedTag : null);

@@ -2,7 +2,7 @@ import { newestFirst } from '@janitorial/domain';
 import { isMyUnfinished } from '../cases/ownership';
 import type { MemberContext } from '../context';
 import type { CaseEntry } from '../store/casesSlice';
-import { watchState } from '../store/store';
+import { watchState, type MemberState } from '../store/store';
 import { coalesced, inBackground } from '../tasks';
 
 // In characters. Android's AsyncStorage holds 6 MB in all and about 2 MB a row.
@@ -52,10 +52,22 @@ export function startCacheWriter({
   onClose,
   writeCache,
 }: MemberContext): () => Promise<void> {
-  let onDisk = new Map(Object.entries(store.getState().cases.entries));
+  let onDisk = new Map<string, CaseEntry | undefined>(
+    Object.entries(store.getState().cases.entries),
+  );
+  let checkedAt = store.getState().directory.refreshedAt;
+
+  // A full disk or another tab can take entries away. Each refresh makes up for that.
+  async function checkDisk(): Promise<void> {
+    const { refreshedAt } = store.getState().directory;
+    if (refreshedAt === checkedAt) return;
+    checkedAt = refreshedAt;
+    onDisk = new Map((await storage.cachedCases.names()).map((id) => [id, onDisk.get(id)]));
+  }
 
   const saveCases = coalesced(() =>
     writeCache(async () => {
+      await checkDisk();
       const wanted = withinBudget(Object.values(store.getState().cases.entries), member().id);
       await storage.cachedCases.remove([...onDisk.keys()].filter((id) => !wanted.has(id)));
       await storage.cachedCases.write(
@@ -69,26 +81,11 @@ export function startCacheWriter({
   );
   const savePlaces = coalesced(() => storage.places.write([[ONLY_ENTRY, store.getState().places]]));
 
-  onClose(
-    watchState(
-      store,
-      (state) => state.cases.entries,
-      () => inBackground(saveCases()),
-    ),
-  );
-  onClose(
-    watchState(
-      store,
-      (state) => state.directory,
-      () => inBackground(saveDirectory()),
-    ),
-  );
-  onClose(
-    watchState(
-      store,
-      (state) => state.places,
-      () => inBackground(savePlaces()),
-    ),
-  );
+  const saveOnChange = (select: (state: MemberState) => unknown, save: () => Promise<void>): void =>
+    onClose(watchState(store, select, () => inBackground(save())));
+  saveOnChange((state) => state.cases.entries, saveCases);
+  saveOnChange((state) => state.directory.refreshedAt, saveCases);
+  saveOnChange((state) => state.directory, saveDirectory);
+  saveOnChange((state) => state.places, savePlaces);
   return saveCases;
 }

@@ -5,12 +5,22 @@ export const STORAGE_FORMAT = 1;
 
 /** The values under one key prefix, by name. */
 export interface Shelf<Value> {
-  /** All of them, or those named. Absent ones are left out. */
+  names(): Promise<string[]>;
+  /** All of them, or those named. Absent and damaged ones are left out. */
   read(names?: string[]): Promise<Map<string, Value>>;
   write(entries: [name: string, value: Value][]): Promise<void>;
   remove(names: string[]): Promise<void>;
   clear(): Promise<void>;
   onOutsideChange(listener: (names: string[]) => void): () => void;
+}
+
+// One damaged value must not keep the app from opening, or the other items from being sent.
+function parsed<Value>(text: string | null | undefined): Value | null {
+  try {
+    return text ? (JSON.parse(text) as Value) : null;
+  } catch {
+    return null;
+  }
 }
 
 export function openShelf<Value>(keyValues: KeyValues, ...path: string[]): Shelf<Value> {
@@ -23,13 +33,14 @@ export function openShelf<Value>(keyValues: KeyValues, ...path: string[]): Shelf
   const remove = (names: string[]): Promise<void> => keyValues.removeMany(names.map(keyOf));
 
   return {
+    names: allNames,
     async read(wanted) {
       const names = wanted ?? (await allNames());
       const texts = await keyValues.getMany(names.map(keyOf));
       const values = new Map<string, Value>();
       names.forEach((name, index) => {
-        const text = texts[index];
-        if (text) values.set(name, JSON.parse(text) as Value);
+        const value = parsed<Value>(texts[index]);
+        if (value !== null) values.set(name, value);
       });
       return values;
     },
