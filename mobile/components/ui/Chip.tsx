@@ -1,0 +1,61 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import type { ReactNode } from 'react';
+import { Pressable, ScrollView, View } from 'react-native';
+import { Icon, type Glyph } from './Icon';
+import { Text } from './Text';
+
+export interface ChipProps {
+  label: string;
+  onPress(): void;
+  isChosen?: boolean;
+  icon?: Glyph;
+  /** The chip opens a sheet of choices, and is no choice itself. */
+  opensSheet?: boolean;
+}
+
+export function Chip({ label, onPress, isChosen = false, icon, opensSheet }: ChipProps): ReactNode {
+  const tone = isChosen ? 'white' : 'soft';
+  return (
+    // The target is taller than the pill that is drawn.
+    <Pressable
+      role={opensSheet ? 'button' : 'radio'}
+      aria-checked={opensSheet ? undefined : isChosen}
+      onPress={() => onPress()}
+      className="min-h-12 max-w-full justify-center py-1 active:opacity-70"
+    >
+      <View
+        className={`min-h-10 flex-row items-center gap-1.5 rounded-sheet border px-3 py-1 ${isChosen ? 'border-action bg-action' : 'border-line bg-quiet'}`}
+      >
+        {icon && <Icon glyph={icon} size={16} tone={tone} />}
+        <Text size="secondary" weight="medium" tone={tone} className="shrink">
+          {label}
+        </Text>
+        {opensSheet && <Icon glyph={ChevronDown} size={16} tone={tone} />}
+      </View>
+    </Pressable>
+  );
+}
+
+/** Chips that scroll sideways, from edge to edge of the page. */
+export function ChipRow({ children }: { children: ReactNode }): ReactNode {
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      className="shrink-0 grow-0"
+      contentContainerClassName="items-center gap-2 px-5"
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
+/** Chips that wrap, for a choice inside a form. */
+export function ChipGroup({ label, children }: { label: string; children: ReactNode }): ReactNode {
+  return (
+    <View role="radiogroup" aria-label={label} className="flex-row flex-wrap gap-x-2">
+      {children}
+    </View>
+  );
+}

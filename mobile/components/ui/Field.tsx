@@ -1,0 +1,73 @@
+import { textLength } from '@janitorial/domain';
+import SearchGlyph from 'lucide-react-native/icons/search';
+import type { ReactNode, Ref } from 'react';
+import { TextInput, View, type TextInputProps } from 'react-native';
+import { usePalette } from '@/contexts/AppearanceContext';
+import { Icon } from './Icon';
+import { ErrorText, Text } from './Text';
+
+export interface FieldProps extends TextInputProps {
+  label: string;
+  value: string;
+  error?: string | null;
+  /** Shows a counter. Longer text is never cut off, only marked. */
+  limit?: number;
+  ref?: Ref<TextInput>;
+}
+
+const INPUT = 'min-h-12 rounded-card py-3 font-regular text-body text-ink';
+
+export function Field({ label, error, limit, className = '', ...input }: FieldProps): ReactNode {
+  const palette = usePalette();
+  const length = limit ? textLength(input.value) : 0;
+  return (
+    <View className="gap-1.5">
+      <View className="flex-row flex-wrap items-end justify-between gap-x-2">
+        <Text aria-hidden size="secondary" weight="medium" tone="soft" className="shrink">
+          {label}
+        </Text>
+        {limit && length > 0 ? (
+          <Text size="caption" tone={length > limit ? 'red' : 'muted'}>
+            {length}/{limit}
+          </Text>
+        ) : null}
+      </View>
+      <TextInput
+        aria-label={label}
+        aria-invalid={Boolean(error)}
+        maxFontSizeMultiplier={2}
+        placeholderTextColor={palette.muted}
+        textAlignVertical={input.multiline ? 'top' : 'center'}
+        className={`${INPUT} border bg-page px-3 ${error ? 'border-red' : 'border-line'} ${input.multiline ? 'max-h-40 min-h-20' : ''} ${className}`}
+        {...input}
+      />
+      <ErrorText>{error}</ErrorText>
+    </View>
+  );
+}
+
+export function SearchField({
+  label,
+  ...input
+}: Pick<FieldProps, 'label' | 'value' | 'onChangeText' | 'onSubmitEditing'>): ReactNode {
+  const palette = usePalette();
+  return (
+    <View className="justify-center">
+      <TextInput
+        aria-label={label}
+        placeholder={label}
+        placeholderTextColor={palette.soft}
+        maxFontSizeMultiplier={2}
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="search"
+        clearButtonMode="while-editing"
+        className={`${INPUT} bg-quiet pl-11 pr-3`}
+        {...input}
+      />
+      <View className="pointer-events-none absolute left-3">
+        <Icon glyph={SearchGlyph} tone="soft" />
+      </View>
+    </View>
+  );
+}
