@@ -1,0 +1,11 @@
+import type { ReactNode } from 'react';
+import { Text, type TextProps } from '@/components/ui/Text';
+
+/** Browsers cut only at a line's end, which in a right-to-left box is on the left. */
+export function CutAtStart({ children, ...props }: TextProps): ReactNode {
+  return (
+    <Text numberOfLines={1} className="shrink [direction:rtl]" {...props}>
+      <bdi>{children}</bdi>
+    </Text>
+  );
+}
