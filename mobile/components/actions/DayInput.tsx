@@ -1,0 +1,46 @@
+import { dayOf, startOfDay } from '@janitorial/domain';
+import DateTimePicker from '@react-native-community/datetimepicker';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import { useState, type ReactNode } from 'react';
+import { Platform, View } from 'react-native';
+import { Chip } from '@/components/ui/Chip';
+import { useWording } from '@/contexts/WordingContext';
+
+export interface DayInputProps {
+  label: string;
+  day: string | null;
+  /** Whether the day is shown here, and not by another chip. */
+  isChosen: boolean;
+  onChange(day: string): void;
+}
+
+/** The system's calendar: a dialog on Android, and in place on iOS. */
+export function DayInput({ label, day, isChosen, onChange }: DayInputProps): ReactNode {
+  const { language, formatDay } = useWording();
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <>
+      <Chip
+        opensSheet
+        icon={CalendarDays}
+        label={day && isChosen ? formatDay(day) : label}
+        isChosen={isChosen}
+        onPress={() => setIsOpen(!isOpen)}
+      />
+      {isOpen && (
+        <View className="w-full">
+          <DateTimePicker
+            mode="date"
+            display={Platform.OS === 'ios' ? 'inline' : 'default'}
+            locale={language}
+            value={startOfDay(day ?? dayOf(new Date()))}
+            onChange={({ type }, date) => {
+              setIsOpen(false);
+              if (type === 'set' && date) onChange(dayOf(date));
+            }}
+          />
+        </View>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,23 @@
+import { daySchema } from '@janitorial/domain';
+import { useState, type ReactNode } from 'react';
+import type { DayInputProps } from './DayInput';
+
+export function DayInput({ label, day, onChange }: DayInputProps): ReactNode {
+  // A half-typed date reads as empty, and must not be replaced while it is typed.
+  const [isHalfTyped, setIsHalfTyped] = useState(false);
+  return (
+    <input
+      type="date"
+      aria-label={label}
+      value={isHalfTyped ? '' : (day ?? '')}
+      max="9999-12-31"
+      onBlur={() => setIsHalfTyped(false)}
+      onChange={({ target: { value } }) => {
+        const isWhole = daySchema.safeParse(value).success;
+        setIsHalfTyped(!isWhole);
+        if (isWhole) onChange(value);
+      }}
+      className="my-1 min-h-10 max-w-full rounded-sheet border border-line bg-quiet px-3 font-medium text-secondary text-soft"
+    />
+  );
+}
