@@ -1,0 +1,3 @@
+import '@/theme/global.css';
+
+export { AppRoot as default } from '@/components/shell/AppRoot';

@@ -1,0 +1,56 @@
+import { DarkTheme, DefaultTheme, ThemeProvider } from '@react-navigation/native';
+import { useFonts } from 'expo-font';
+import { SplashScreen, Stack } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, useMemo, useState, type ReactNode } from 'react';
+import { AccountProvider, useAccountState } from '@/contexts/AccountContext';
+import { AppearanceProvider, usePalette } from '@/contexts/AppearanceContext';
+import { ToastProvider } from '@/contexts/ToastContext';
+import { WordingProvider } from '@/contexts/WordingContext';
+import { createAccount } from '@/services/account/account';
+import { thisDevice } from '@/services/device';
+import { keepAppOnDevice } from '@/services/offlineShell';
+import { inBackground } from '@/services/tasks';
+import { FONTS } from '@/theme/fonts';
+import { PALETTES } from '@/theme/palette';
+
+inBackground(SplashScreen.preventAutoHideAsync());
+
+function RootStack(): ReactNode {
+  const palette = usePalette();
+  const [hasFonts, fontFailure] = useFonts(FONTS);
+  const isReady = useAccountState().isReady && (hasFonts || fontFailure !== null);
+  const theme = useMemo(() => {
+    const base = palette === PALETTES.dark ? DarkTheme : DefaultTheme;
+    return { ...base, colors: { ...base.colors, background: palette.page } };
+  }, [palette]);
+
+  useEffect(() => {
+    if (!isReady) return;
+    SplashScreen.hide();
+    keepAppOnDevice();
+  }, [isReady]);
+
+  return (
+    <ThemeProvider value={theme}>
+      <StatusBar style="auto" />
+      {isReady && <Stack screenOptions={{ headerShown: false, animation: 'none' }} />}
+    </ThemeProvider>
+  );
+}
+
+export function AppRoot(): ReactNode {
+  const [account] = useState(() => createAccount(thisDevice));
+  useEffect(() => account.stop, [account]);
+  return (
+    <AppearanceProvider>
+      <AccountProvider account={account}>
+        <WordingProvider>
+          <ToastProvider>
+            <RootStack />
+          </ToastProvider>
+        </WordingProvider>
+      </AccountProvider>
+    </AppearanceProvider>
+  );
+}

@@ -1,0 +1,85 @@
+import { requestCodeSchema } from '@janitorial/domain';
+import { Image } from 'expo-image';
+import { Redirect } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { Button } from '@/components/ui/Button';
+import { Field } from '@/components/ui/Field';
+import { FailureNotice } from '@/components/ui/Notice';
+import { Screen } from '@/components/ui/Screen';
+import { Scroller } from '@/components/ui/Scroller';
+import { Text } from '@/components/ui/Text';
+import { useAccount, useAccountState } from '@/contexts/AccountContext';
+import { useWording } from '@/contexts/WordingContext';
+import { useTask } from '@/hooks/useTask';
+import { useValidation } from '@/hooks/useValidation';
+import { CodeStep } from './CodeStep';
+
+export function SignInScreen(): ReactNode {
+  const { t } = useWording();
+  const account = useAccount();
+  const { session, hasExpired } = useAccountState();
+  const [email, setEmail] = useState('');
+  const [sentTo, setSentTo] = useState<string | null>(null);
+  const { errors, check } = useValidation(requestCodeSchema, { email });
+  const request = useTask();
+
+  if (session) return <Redirect href={session.workspace ? '/' : '/welcome'} />;
+
+  function sendCode(): void {
+    const address = check()?.email;
+    if (address)
+      void request.run(() => account.requestCode(address).then(() => setSentTo(address)));
+  }
+
+  return (
+    <Screen>
+      <Scroller>
+        <View className="w-full max-w-dialog grow justify-center gap-3 self-center py-6">
+          <View className="mb-6 items-center gap-2">
+            <View className="mb-2 rounded-sheet bg-action">
+              <Image
+                source={require('@/assets/mark.png')}
+                alt=""
+                accessibilityLabel=""
+                style={{ width: 88, height: 88 }}
+              />
+            </View>
+            <Text role="heading" aria-level={1} size="title" tone="blue">
+              {t('common.appName')}
+            </Text>
+            <Text tone="muted" className="text-center">
+              {t('signIn.tagline')}
+            </Text>
+          </View>
+          {sentTo ? (
+            <CodeStep email={sentTo} onBack={() => setSentTo(null)} />
+          ) : (
+            <>
+              {hasExpired && <FailureNotice failure="unauthenticated" />}
+              <Field
+                label={t('signIn.email')}
+                value={email}
+                onChangeText={setEmail}
+                error={errors.email}
+                inputMode="email"
+                autoComplete="email"
+                autoCapitalize="none"
+                autoCorrect={false}
+                enterKeyHint="send"
+                onSubmitEditing={sendCode}
+              />
+              <FailureNotice failure={request.failure} onRetry={sendCode} />
+              <Button
+                isMain
+                label={t('signIn.sendCode')}
+                isBusy={request.isBusy}
+                onPress={sendCode}
+              />
+            </>
+          )}
+        </View>
+      </Scroller>
+    </Screen>
+  );
+}
