@@ -20,7 +20,11 @@ const config: ExpoConfig = {
   userInterfaceStyle: 'automatic',
   extra: { apiUrl: API_URL },
   updates: { enabled: false },
-  ios: { bundleIdentifier: APP_ID, supportsTablet: true },
+  ios: {
+    bundleIdentifier: APP_ID,
+    supportsTablet: true,
+    infoPlist: { RCTAsyncStorageExcludeFromBackup: true },
+  },
   android: {
     package: APP_ID,
     adaptiveIcon: {
@@ -39,6 +43,8 @@ const config: ExpoConfig = {
   },
   web: { output: 'single', favicon: './public/icon-192.png' },
   plugins: [
+    // First, so that it runs after the others.
+    './plugins/withNativeLimits',
     'expo-router',
     [
       'expo-camera',
