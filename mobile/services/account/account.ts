@@ -73,7 +73,7 @@ export function createAccount(device: Device): Account {
     session.close();
     // In this order a kill leaves no cache without its owner, and a full disk has room again.
     if (session.workspace) await clearCacheOf(device, session.workspace.memberId);
-    if (!hasExpired) await farewells.add(token).catch(() => undefined);
+    if (!hasExpired) await farewells.add(token);
     await shelf.remove([CURRENT]);
     await switchTo(null, hasExpired);
   }

@@ -14,15 +14,21 @@ export interface Farewells {
 
 export function createFarewells(device: Device, connection: Connection): Farewells {
   const tokens = openShelf<string>(device.keyValues, 'signed-out');
+  // With a full disk the server can still be told, as long as the app stays open.
+  const unsaved = new Map<string, string>();
   return {
-    add: (token) => tokens.write([[device.newId(), token]]),
+    async add(token) {
+      const name = device.newId();
+      await tokens.write([[name, token]]).catch(() => unsaved.set(name, token));
+    },
     send: coalesced(async () => {
-      for (const [name, token] of await tokens.read()) {
+      for (const [name, token] of [...unsaved, ...(await tokens.read())]) {
         await createApi(createHttp(device, { token, onOutcome: connection.noteOutcome }))
           .signOut()
           .catch((error: unknown) => {
             if (failureCodeOf(error) !== 'unauthenticated') throw error;
           });
+        unsaved.delete(name);
         await tokens.remove([name]);
       }
     }),

@@ -51,6 +51,8 @@ export async function openDrafts(
   photos: LocalPhotos,
 ): Promise<Drafts> {
   const drafts = await storage.drafts.read();
+  // What this tab's forms hold. Another tab's draft of the same name is not theirs to throw away.
+  const held = new Map(drafts);
   const unsaved = new Set<string>();
   const dropped: LocalPhoto[] = [];
   const failures = new Map<string, unknown>();
@@ -72,12 +74,16 @@ export async function openDrafts(
   });
 
   async function put(name: string, draft: Draft | null): Promise<void> {
+    const before = held.get(name);
     const keptPaths = draft?.photos.map(({ path }) => path) ?? [];
-    dropped.push(
-      ...(drafts.get(name)?.photos.filter(({ path }) => !keptPaths.includes(path)) ?? []),
-    );
-    if (draft && !isBlank(draft)) drafts.set(name, draft);
-    else drafts.delete(name);
+    dropped.push(...(before?.photos.filter(({ path }) => !keptPaths.includes(path)) ?? []));
+    if (draft && !isBlank(draft)) {
+      held.set(name, draft);
+      drafts.set(name, draft);
+    } else {
+      held.delete(name);
+      if (drafts.get(name)?.id === before?.id) drafts.delete(name);
+    }
     unsaved.add(name);
     await save();
     if (failures.has(name)) throw failures.get(name);
@@ -101,8 +107,10 @@ export async function openDrafts(
   // A kill between queueing and clearing leaves both. Only one may come back.
   function reconcile(name: string): Draft | undefined {
     const draft = drafts.get(name);
-    const submitted = draft ? wasSubmitted(draft) : null;
-    if (draft && submitted !== null) {
+    if (!draft) return undefined;
+    held.set(name, draft);
+    const submitted = wasSubmitted(draft);
+    if (submitted !== null) {
       const renamed = {
         ...draft,
         id: device.newId(),

@@ -6,8 +6,9 @@ import { watchState } from '../store/store';
 import { coalesced, inBackground } from '../tasks';
 import { breakChainAfter, withFreeId, withItem, withPhotos, withoutPhotos } from './chain';
 import type { OutboxItem, QueuedPhoto } from './items';
-import { photosInLine, startLane, textsInLine, type Parcel } from './lane';
+import { startLane } from './lane';
 import type { Ledger } from './ledger';
+import { photosInLine, textsInLine, type Parcel } from './line';
 import { hasPhoto, isOnServer } from './replay';
 import { afterFailure, afterWake } from './retryPolicy';
 

@@ -1,36 +1,12 @@
 import type { MemberContext } from '../context';
 import { watchState } from '../store/store';
 import { coalesced, inBackground } from '../tasks';
-import type { Delivery, OutboxItem, QueuedPhoto } from './items';
+import type { Delivery, OutboxItem } from './items';
 import type { Ledger } from './ledger';
+import type { Parcel } from './line';
 import { waitLeft } from './retryPolicy';
 
 const DISK_ERROR_PAUSE_MS = 5_000;
-
-/** The next thing to send: an item's text, or one of its photos. */
-export interface Parcel<Part extends Delivery> {
-  item: OutboxItem;
-  part: Part;
-}
-
-/** The first unsent item of each case, unless it is stuck. It holds back only its own case. */
-export function textsInLine(items: OutboxItem[]): Parcel<OutboxItem>[] {
-  const firstByCase = new Map<string, OutboxItem>();
-  for (const item of items) {
-    if (item.state !== 'sent' && !firstByCase.has(item.caseId)) firstByCase.set(item.caseId, item);
-  }
-  return [...firstByCase.values()]
-    .filter(({ state }) => state === 'waiting')
-    .map((item) => ({ item, part: item }));
-}
-
-export function photosInLine(items: OutboxItem[]): Parcel<QueuedPhoto>[] {
-  return items
-    .filter(({ state }) => state === 'sent')
-    .flatMap((item) =>
-      item.photos.filter(({ state }) => state === 'waiting').map((part) => ({ item, part })),
-    );
-}
 
 export interface LanePlan<Part extends Delivery> {
   name: string;

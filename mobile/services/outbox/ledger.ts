@@ -3,9 +3,7 @@ import type { LocalPhoto, LocalPhotos } from '../photos/localPhotos';
 import { itemsMirrored } from '../store/outboxSlice';
 import { inBackground } from '../tasks';
 import { oldestFirst, type OutboxItem } from './items';
-
-// Deleting a photo's file reads the whole outbox, so a long queue deletes several at a time.
-const ITEMS_READ_PER_FILE = 10;
+import { hasMoreToSend } from './line';
 
 type Edit = (items: OutboxItem[]) => OutboxItem[];
 
@@ -52,12 +50,13 @@ export function createLedger(context: MemberContext, photos: LocalPhotos): Ledge
     if (removed.length + changed.length > 0) store.dispatch(itemsMirrored([...next.values()]));
   }
 
-  function releasePhotos(before: OutboxItem[], after: OutboxItem[]): void {
+  // Deleting files reads the whole outbox, so a run of uploads deletes its files together at the end.
+  function releasePhotos(before: OutboxItem[], after: OutboxItem[], isUrgent: boolean): void {
     const keptPaths = new Set(after.flatMap((item) => item.photos.map(({ path }) => path)));
     unlisted.push(
       ...before.flatMap((item) => item.photos).filter(({ path }) => !keptPaths.has(path)),
     );
-    if (unlisted.length * ITEMS_READ_PER_FILE >= items().length) {
+    if (unlisted.length > 0 && (isUrgent || !hasMoreToSend(items()))) {
       inBackground(photos.release(unlisted.splice(0)));
     }
   }
@@ -95,7 +94,7 @@ export function createLedger(context: MemberContext, photos: LocalPhotos): Ledge
       const goneIds = before.map(({ id }) => id).filter((id) => !keptIds.has(id));
       await storage.outbox.remove(goneIds.reverse());
       mirror(ids, after);
-      releasePhotos(before, after);
+      releasePhotos(before, after, mustBeSaved);
     });
 
   onClose(storage.outbox.onOutsideChange((ids) => inBackground(reload(ids))));
