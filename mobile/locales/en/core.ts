@@ -57,6 +57,8 @@ export const core = {
     id_taken: 'Something else was already saved in its place.',
     not_found: 'This no longer exists, or you no longer have access to it.',
     version_conflict: 'This case was updated by someone else',
+    record_changed:
+      'Someone else has just changed this. It has been reloaded; check it and try again.',
     too_large: 'This is too large to send.',
     unsupported_photo: 'The server could not read this photo.',
     rate_limited: 'Too many tries. Wait a few minutes.',

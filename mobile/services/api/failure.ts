@@ -4,6 +4,7 @@ import type { ErrorCode } from '@janitorial/domain';
 export type FailureCode =
   | ErrorCode
   | 'network'
+  | 'record_changed'
   | 'storage_full'
   | 'photo_missing'
   | 'photo_unreadable'

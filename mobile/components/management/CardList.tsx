@@ -1,0 +1,47 @@
+import type { ReactNode } from 'react';
+import { FlatList, View } from 'react-native';
+
+interface CardListProps<Item> {
+  items: readonly Item[];
+  keyOf(item: Item): string;
+  renderRow(item: Item): ReactNode;
+  /** Scrolls away with the rows, so that large text leaves room for them. */
+  header?: ReactNode;
+  empty?: ReactNode;
+  footer?: ReactNode;
+}
+
+/** Looks like a `Group`, but draws only the rows that are near the screen. */
+export function CardList<Item>({
+  items,
+  keyOf,
+  renderRow,
+  header,
+  empty,
+  footer,
+}: CardListProps<Item>): ReactNode {
+  return (
+    <FlatList
+      data={items}
+      keyExtractor={keyOf}
+      renderItem={({ item, index }) => {
+        const isLast = index === items.length - 1;
+        return (
+          <View
+            className={`overflow-hidden border-x border-line bg-card ${index === 0 ? 'rounded-t-group border-t' : ''} ${isLast ? 'rounded-b-group border-b' : ''}`}
+          >
+            <View className={isLast ? '-mb-[1px]' : ''}>{renderRow(item)}</View>
+          </View>
+        );
+      }}
+      tabIndex={0}
+      initialNumToRender={12}
+      windowSize={5}
+      keyboardShouldPersistTaps="handled"
+      contentContainerClassName="grow px-5 pb-4"
+      ListHeaderComponent={<View className="gap-2 pb-2 pt-1">{header}</View>}
+      ListEmptyComponent={<>{empty}</>}
+      ListFooterComponent={<>{footer}</>}
+    />
+  );
+}

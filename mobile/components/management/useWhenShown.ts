@@ -1,0 +1,16 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useEffectEvent } from 'react';
+import { useAccount } from '@/contexts/AccountContext';
+import { inBackground } from '@/services/tasks';
+
+/** Tabs stay mounted, so a screen refreshes each time it comes into view, and on a reconnect. */
+export function useWhenShown(refresh: () => Promise<unknown> | void): void {
+  const { connection } = useAccount();
+  const isFocused = useIsFocused();
+  const run = useEffectEvent(() => inBackground(Promise.resolve(refresh())));
+  useEffect(() => {
+    if (!isFocused) return;
+    run();
+    return connection.onWake(() => run());
+  }, [connection, isFocused]);
+}
