@@ -1,6 +1,8 @@
 import type { Language } from '@janitorial/domain';
 import { createInstance, type i18n } from 'i18next';
 import { en } from './en';
+import { es } from './es';
+import { sv } from './sv';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -8,7 +10,7 @@ declare module 'i18next' {
   }
 }
 
-export const TRANSLATIONS: Record<Language, typeof en> = { en, es: en, sv: en };
+export const TRANSLATIONS: Record<Language, typeof en> = { en, es, sv };
 
 export function createTranslator(language: Language): i18n {
   const translator = createInstance();
