@@ -11,6 +11,7 @@ export type { ActionOrder } from './intake';
 
 /** The one write path for cases. Each call resolves once its change is on disk. */
 export interface Outbox extends Intake {
+  /** Works on a full disk too. */
   retry(item: OutboxItem): Promise<void>;
   /** Sends a refused link again on the version that the user now sees. */
   resend(item: OutboxItem, version: number): Promise<void>;

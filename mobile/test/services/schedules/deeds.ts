@@ -24,11 +24,17 @@ export interface Deed {
   mayFollow: (number | string)[];
 }
 
+// Weighted, so that cases get as far as done.
+const USUAL_MOVES: ActionType[] = [
+  ...(['accepted', 'assigned', 'planned', 'held', 'reopened'] as const),
+  ...(['started', 'started', 'started', 'completed', 'completed', 'completed'] as const),
+];
+
 const memberOf = (app: App) => app.session!.me.member!;
 const actionsOn = (app: App, { summary }: CaseView) =>
   availableActions(summary, memberOf(app), new Date(app.phone.world.clock.now()));
 const listOf = (app: App) => selectListedCases(app.state, memberOf(app));
-const widthsOf = (dice: Dice) => [11, 12, 13].slice(0, dice.pick([0, 0, 0, 1, 1, 3]));
+const widthsOf = (dice: Dice) => [11, 12, 13].slice(0, dice.pick([0, 0, 1, 1, 3]));
 
 function lastSeen({ events, summary }: CaseView) {
   const move = events.findLast(({ type }) => type !== 'commented' && type !== 'created');
@@ -100,11 +106,11 @@ export class Journal {
 
   /** Up to four moves on one case. Cancel is rare, since it ends the case. */
   async move(app: App, dice: Dice) {
-    const mayCancel = dice.below(6) === 0;
-    const movesOn = (view: CaseView) =>
-      actionsOn(app, view).filter(
-        (type) => type !== 'commented' && (mayCancel || type !== 'cancelled'),
-      );
+    const wishes = dice.below(6) === 0 ? [...USUAL_MOVES, 'cancelled' as const] : USUAL_MOVES;
+    const movesOn = (view: CaseView) => {
+      const allowed = actionsOn(app, view);
+      return wishes.filter((type) => allowed.includes(type));
+    };
     const caseId = dice.pick(listOf(app).filter((view) => movesOn(view).length > 0))?.summary.id;
     for (let left = dice.below(4); caseId && left >= 0; left--) {
       const view = app.view(caseId);

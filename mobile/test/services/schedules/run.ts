@@ -10,6 +10,7 @@ import { checkNothingIsStalled, checkScreen, judge } from './verdict';
 
 const MINUTE = 60_000;
 const WAITS = [1_000, 5_000, 16_000, MINUTE, 10 * MINUTE];
+const SPOILED_ROUTES = [/^POST \/cases/, /events$/, /photos$/, /^(?!POST \/auth\/verify)/];
 
 /** Two shared phones and four members. */
 export class Run {
@@ -71,9 +72,10 @@ export class Run {
       ),
       moveElsewhere: () => this.moveElsewhere(dice),
       spoilCalls() {
-        const left = [...fates];
-        const spoiled = dice.pick([/^POST \/cases/, /^POST \/cases/, /^(?!POST \/auth\/verify)/])!;
-        phone.link.fate = ({ route }) => spoiled.test(route) && FATES[left.shift() ?? 'fine'];
+        const spoiled = dice.pick(SPOILED_ROUTES)!;
+        let count = 0;
+        phone.link.fate = ({ route }) =>
+          spoiled.test(route) && FATES[fates[count++ % fates.length]!];
       },
       toggleNetwork() {
         phone.link.isUp = !phone.link.isUp;

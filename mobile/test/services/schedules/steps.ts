@@ -21,7 +21,7 @@ const WEIGHTS = {
   comment: 5,
   move: 12,
   moveElsewhere: 3,
-  mend: 4,
+  mend: 6,
   discard: 2,
   spoilCalls: 7,
   toggleNetwork: 5,
@@ -44,13 +44,21 @@ export interface Step {
   phone: number;
   /** Chooses among whatever the step can choose from. */
   roll: number;
+  /** What befalls the next calls, over and over. */
   fates: (keyof typeof FATES)[];
   /** The next step comes while this one's calls are still under way. */
   isHasty: boolean;
 }
 
 const kinds = Object.entries(WEIGHTS).flatMap(([kind, weight]) => Array(weight).fill(kind));
-const fate = fc.constantFrom('lostReply', 'lostReply', ...Object.keys(FATES));
+const fate = fc.constantFrom(
+  'fine',
+  'fine',
+  'fine',
+  'lostReply',
+  'lostReply',
+  ...Object.keys(FATES),
+);
 
 const step = fc
   .record({
