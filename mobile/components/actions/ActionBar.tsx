@@ -20,7 +20,7 @@ import { PlanSheet } from './PlanSheet';
 import { RemarkSheet } from './RemarkSheet';
 import { useOffer, type Move } from './useOffer';
 
-// After Accept, Start takes its place. The second half of a double tap must not press it.
+// Start takes Accept's place, and Cancel case takes Submit's. A double tap must not press them.
 const DOUBLE_TAP_MS = 400;
 
 function mainMoveOf(moves: Move[], { status }: Case): Move | undefined {
@@ -48,7 +48,7 @@ export function ActionBar({ view, now }: { view: CaseView; now: Date }): ReactNo
   const queueAction = useQueueAction();
   const { basis, moves: offered, isOutdated, reload } = useOffer(view, now);
   const [asked, setAsked] = useState<{ move: Move; seen: SeenVersion } | null>(null);
-  const [isResting, setIsResting] = useState(false);
+  const [isResting, setIsResting] = useState(view.unsent[0]?.kind === 'report');
   const task = useTask();
 
   useEffect(() => {

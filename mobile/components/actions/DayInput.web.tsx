@@ -2,7 +2,7 @@ import { daySchema } from '@janitorial/domain';
 import { useState, type ReactNode } from 'react';
 import type { DayInputProps } from './DayInput';
 
-export function DayInput({ label, day, onChange }: DayInputProps): ReactNode {
+export function DayInput({ label, day, isChosen, onChange }: DayInputProps): ReactNode {
   // A half-typed date reads as empty, and must not be replaced while it is typed.
   const [isHalfTyped, setIsHalfTyped] = useState(false);
   return (
@@ -17,7 +17,7 @@ export function DayInput({ label, day, onChange }: DayInputProps): ReactNode {
         setIsHalfTyped(!isWhole);
         if (isWhole) onChange(value);
       }}
-      className="my-1 min-h-10 max-w-full rounded-sheet border border-line bg-quiet px-3 font-medium text-secondary text-soft"
+      className={`my-1 min-h-10 max-w-full rounded-sheet border px-3 font-medium text-secondary ${isChosen ? 'border-primary bg-blue-tint text-blue' : 'border-line bg-quiet text-soft'}`}
     />
   );
 }

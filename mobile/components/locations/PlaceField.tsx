@@ -89,7 +89,7 @@ export function PlaceField({ choice, error, onChange }: PlaceFieldProps): ReactN
           <Row
             icon={Building}
             title={site?.name ?? t('report.chooseSite')}
-            subtitle={site && t('report.chooseSite')}
+            label={site ? `${site.name}, ${t('report.chooseSite')}` : undefined}
             leadsOn
             onPress={() => open('site')}
           />
@@ -114,8 +114,9 @@ export function PlaceField({ choice, error, onChange }: PlaceFieldProps): ReactN
           <Row
             icon={MapPin}
             tone={place ? 'blue' : undefined}
-            title={place?.locationPath ?? t('report.chooseLocation')}
-            subtitle={place && t('report.chooseLocation')}
+            title={node?.location.name ?? t('report.chooseLocation')}
+            subtitle={node?.parent && place?.locationPath}
+            label={place ? `${place.locationPath}, ${t('report.chooseLocation')}` : undefined}
             leadsOn
             onPress={() => open('location')}
           />

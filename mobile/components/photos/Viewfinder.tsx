@@ -12,6 +12,7 @@ import { useWording } from '@/contexts/WordingContext';
 import { useTask } from '@/hooks/useTask';
 import type { Picture } from '@/services/photos/picture';
 import { Darkroom } from './Darkroom';
+import { askForFullResolution } from './resolution';
 import { takePicture } from './takePicture';
 
 interface ViewfinderProps {
@@ -30,6 +31,7 @@ export function Viewfinder({ onPicture, onLibrary, onClose }: ViewfinderProps): 
   const onReady = useCallback(() => setStage((now) => (now === 'unusable' ? now : 'ready')), []);
   const onUnusable = useCallback(() => setStage('unusable'), []);
 
+  useEffect(askForFullResolution, []);
   useEffect(() => {
     Camera.requestCameraPermissionsAsync().then(
       ({ granted }) => setStage(granted ? 'starting' : 'unusable'),

@@ -25,6 +25,7 @@ import { tray } from '@/services/push/tray';
 import { inBackground } from '@/services/tasks';
 import { confirmByTouch } from '@/services/touch';
 import { LeaveGuard } from './LeaveGuard';
+import { PhotoPeek } from './PhotoPeek';
 
 // A modal that is closing takes the focus back, so the title waits for it to be gone.
 const MODAL_CLOSE_MS = 50;
@@ -103,6 +104,12 @@ export function ReportScreen(): ReactNode {
     <Screen
       hasBack
       title={t('cases.newCase')}
+      actions={
+        <PhotoPeek
+          photos={draft.photos}
+          onPress={() => scroller.current?.reveal(photoCard.current)}
+        />
+      }
       footer={
         <>
           <FailureNotice failure={submission.failure ?? form.saveFailure} />

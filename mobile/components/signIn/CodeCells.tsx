@@ -54,6 +54,7 @@ export function CodeCells({ onComplete }: { onComplete(code: string): void }): R
     borderRadius: 12,
     backgroundColor: palette.card,
     color: palette.ink,
+    outlineColor: palette.primary,
     fontFamily: 'Inter_600SemiBold',
     fontWeight: 'normal',
   };

@@ -4,6 +4,7 @@ import { Redirect } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
 import { Field } from '@/components/ui/Field';
 import { FailureNotice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
@@ -55,7 +56,7 @@ export function SignInScreen(): ReactNode {
           {sentTo ? (
             <CodeStep email={sentTo} onBack={() => setSentTo(null)} />
           ) : (
-            <>
+            <Card>
               {hasExpired && <FailureNotice failure="unauthenticated" />}
               <Field
                 label={t('signIn.email')}
@@ -76,7 +77,7 @@ export function SignInScreen(): ReactNode {
                 isBusy={request.isBusy}
                 onPress={sendCode}
               />
-            </>
+            </Card>
           )}
         </View>
       </Scroller>

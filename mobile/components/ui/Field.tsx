@@ -15,7 +15,7 @@ export interface FieldProps extends TextInputProps {
   ref?: Ref<TextInput>;
 }
 
-const INPUT = 'min-h-12 rounded-card py-3 font-regular text-body text-ink';
+const INPUT = 'min-h-12 rounded-card py-3 font-regular text-body text-ink web:outline-primary';
 
 export function Field({ label, error, limit, className = '', ...input }: FieldProps): ReactNode {
   const palette = usePalette();

@@ -21,7 +21,7 @@ export function Notice({ message, detail, icon, tint, action }: NoticeProps): Re
     <View
       role={tint === 'red' ? 'alert' : 'status'}
       aria-live="polite"
-      className={`min-h-12 flex-row flex-wrap items-center justify-end gap-x-2 rounded-card px-3 ${TINTS[tint]}`}
+      className={`min-h-12 flex-row flex-wrap content-center items-center justify-end gap-x-2 rounded-card px-3 ${TINTS[tint]}`}
     >
       <View className="max-w-full grow basis-40 flex-row items-center gap-2 py-2">
         <Icon glyph={icon} size={18} tone={tint} />

@@ -11,6 +11,8 @@ export interface RowProps {
   icon?: Glyph;
   tone?: TextTone;
   onPress?(): void;
+  /** For a screen reader, where the row's words don't say what a tap does. */
+  label?: string;
   /** Draws a chevron. */
   leadsOn?: boolean;
   /** Draws a check. */
@@ -26,6 +28,7 @@ export function Row({
   icon,
   tone,
   onPress,
+  label,
   leadsOn,
   isChosen,
   role = 'button',
@@ -56,6 +59,7 @@ export function Row({
   return (
     <Pressable
       role={role}
+      aria-label={label}
       aria-checked={role === 'button' ? undefined : Boolean(isChosen)}
       onPress={() => onPress()}
       className={`${box} active:bg-quiet`}

@@ -24,7 +24,7 @@ export function Sheet({ title, onClose, isTall, footer, children }: SheetProps):
     <Overlay label={title} onClose={onClose} className="items-center justify-end">
       <View
         className={`w-full max-w-column shrink overflow-hidden rounded-t-sheet bg-card ${isTall ? 'flex-1' : ''}`}
-        style={{ marginTop: top + 24, paddingBottom: bottom }}
+        style={{ marginTop: top + 56, paddingBottom: bottom }}
       >
         <View className="flex-row items-center gap-2 py-2 pl-5 pr-2">
           <Heading numberOfLines={2} className="flex-1">

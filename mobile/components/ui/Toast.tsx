@@ -7,6 +7,9 @@ import { IconButton } from './Button';
 import { Icon, type Glyph } from './Icon';
 import { Text, type TextTone } from './Text';
 
+// A toast sits below the header, so that it never covers Back.
+const HEADER_HEIGHT = 64;
+
 export interface ToastContent {
   title: string;
   body?: string;
@@ -30,7 +33,7 @@ export function Toast({
     <View
       pointerEvents="box-none"
       className="absolute inset-x-0 items-center px-3"
-      style={{ top: top + 8 }}
+      style={{ top: top + HEADER_HEIGHT }}
     >
       <View
         role="alert"

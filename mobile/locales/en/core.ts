@@ -81,7 +81,7 @@ export const core = {
   },
   priority: { low: 'Low', normal: 'Normal', urgent: 'Urgent' },
   signIn: {
-    tagline: 'Report what is broken, and follow it until it is fixed.',
+    tagline: 'Report what is broken. See it fixed.',
     email: 'E-mail',
     sendCode: 'Send code',
     sentTo: 'Enter the 6-digit code for {{email}}',
@@ -145,6 +145,8 @@ export const core = {
     library: 'Choose from library',
     remove: 'Remove photo',
     retake: 'Retake',
+    attached_one: '{{count}} photo attached',
+    attached_other: '{{count}} photos attached',
     numbered: 'Photo {{number}}',
     unavailable: 'This photo could not be loaded.',
     previous: 'Previous photo',

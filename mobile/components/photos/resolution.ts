@@ -1,0 +1,2 @@
+/** A phone's camera takes its photos at full size already. */
+export function askForFullResolution(): void {}
