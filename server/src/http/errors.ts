@@ -100,6 +100,8 @@ export function createErrorHandler(output: Output): ErrorHandler {
     if (details.retryAfter !== undefined) {
       reply.header('retry-after', Math.max(1, Math.ceil(details.retryAfter / 1000)));
     }
+    // Closing on a client that is still sending would show it a network failure, which it retries.
+    if (code === 'too_large') reply.removeHeader('connection');
     reply
       .code(status)
       .header('cache-control', 'no-store')

@@ -1,0 +1,12 @@
+import { defineConfig } from '@playwright/test';
+import base from '../../playwright.config';
+
+export default defineConfig({
+  ...base,
+  testDir: '.',
+  testIgnore: [],
+  outputDir: '../../test-results/package',
+  workers: 1,
+  // Installing from git builds the whole project, and may compile SQLite twice.
+  timeout: 20 * 60_000,
+});
