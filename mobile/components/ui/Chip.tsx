@@ -24,7 +24,7 @@ export function Chip({ label, onPress, isChosen = false, icon, opensSheet }: Chi
       className="min-h-12 max-w-full justify-center py-1 active:opacity-70"
     >
       <View
-        className={`min-h-10 flex-row items-center gap-1.5 rounded-sheet border px-3 py-1 ${isChosen ? 'border-action bg-action' : 'border-line bg-quiet'}`}
+        className={`min-h-10 min-w-12 flex-row items-center justify-center gap-1.5 rounded-sheet border px-3 py-1 ${isChosen ? 'border-action bg-action' : 'border-line bg-quiet'}`}
       >
         {icon && <Icon glyph={icon} size={16} tone={tone} />}
         <Text size="secondary" weight="medium" tone={tone} className="shrink">
