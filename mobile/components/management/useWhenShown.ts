@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useRef } from 'react';
 import { useAccount } from '@/contexts/AccountContext';
 import { inBackground } from '@/services/tasks';
 
@@ -7,10 +7,14 @@ import { inBackground } from '@/services/tasks';
 export function useWhenShown(refresh: () => Promise<unknown> | void): void {
   const { connection } = useAccount();
   const isFocused = useIsFocused();
-  const run = useEffectEvent(() => inBackground(Promise.resolve(refresh())));
+  const latest = useRef(refresh);
+  useEffect(() => {
+    latest.current = refresh;
+  });
   useEffect(() => {
     if (!isFocused) return;
+    const run = (): void => inBackground(Promise.resolve(latest.current()));
     run();
-    return connection.onWake(() => run());
+    return connection.onWake(run);
   }, [connection, isFocused]);
 }

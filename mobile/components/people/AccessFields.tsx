@@ -1,9 +1,10 @@
 import { ROLES } from '@janitorial/domain';
+import Building from 'lucide-react-native/icons/building';
 import Square from 'lucide-react-native/icons/square';
-import SquareCheck from 'lucide-react-native/icons/square-check';
 import type { ReactNode } from 'react';
 import { Labelled } from '@/components/management/Labelled';
 import { Group } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Row';
 import { ErrorText, Text } from '@/components/ui/Text';
 import { Tiles } from '@/components/ui/Tiles';
@@ -48,7 +49,8 @@ export function AccessFields({ access, showsErrors, onChange }: AccessFieldsProp
               <Row
                 key={id}
                 role="checkbox"
-                icon={siteIds.includes(id) ? SquareCheck : Square}
+                icon={Building}
+                trailing={!siteIds.includes(id) && <Icon glyph={Square} />}
                 title={name}
                 subtitle={archived && t('manage.archived')}
                 isChosen={siteIds.includes(id)}

@@ -148,6 +148,8 @@ export const core: CoreTranslation = {
     library: 'Elegir de la galería',
     remove: 'Quitar foto',
     retake: 'Repetir',
+    attached_one: '{{count}} foto adjunta',
+    attached_other: '{{count}} fotos adjuntas',
     numbered: 'Foto {{number}}',
     unavailable: 'No se pudo cargar esta foto.',
     previous: 'Foto anterior',

@@ -148,6 +148,8 @@ export const core: CoreTranslation = {
     library: 'Välj från biblioteket',
     remove: 'Ta bort foto',
     retake: 'Ta om',
+    attached_one: '{{count}} foto bifogat',
+    attached_other: '{{count}} foton bifogade',
     numbered: 'Foto {{number}}',
     unavailable: 'Fotot gick inte att läsa in.',
     previous: 'Föregående foto',
