@@ -24,6 +24,9 @@ export async function buildServer(outDir: string): Promise<void> {
     format: 'esm',
     banner: { js: BANNER },
     external: Object.keys(manifest.dependencies),
+    // Less to parse at start, with the names that a stack trace shows still there.
+    minifyWhitespace: true,
+    lineLimit: 200,
     logLevel: 'warning',
   });
 }

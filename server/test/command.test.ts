@@ -9,7 +9,7 @@ import { afterAll, expect, onTestFinished, test } from 'vitest';
 import { sqliteFileIn } from '../src/db/sqlite';
 import { VERSION } from '../src/version';
 import { POSTGRES_URL, createPostgresDatabase } from './databases';
-import { listAll, useFolder } from './fixtures';
+import { listAll, givenFolder } from './fixtures';
 import { clientOf, tryAct, upload } from './harness';
 import { plainJpeg } from './images';
 import { buildCommand, runCommand, startProcess } from './process';
@@ -17,16 +17,16 @@ import { buildCommand, runCommand, startProcess } from './process';
 const command = await buildCommand();
 afterAll(() => rmSync(dirname(command), { recursive: true }));
 
-async function useProcess(env, launcher) {
+async function givenProcess(env, launcher) {
   const server = await startProcess(command, env, launcher);
   onTestFinished(() => server.stop('SIGKILL'));
   return server;
 }
 
-const useStorage = async () =>
+const givenStorage = async () =>
   POSTGRES_URL
     ? { DATABASE_URL: await createPostgresDatabase(POSTGRES_URL) }
-    : { DATA_DIR: useFolder() };
+    : { DATA_DIR: givenFolder() };
 
 test('--version, --help, an unknown command and a bad setting', () => {
   expect(runCommand(command, ['--version']).stdout).toBe(`${VERSION}\n`);
@@ -37,7 +37,7 @@ test('--version, --help, an unknown command and a bad setting', () => {
 });
 
 test('SIGTERM lets a call finish, and no log holds a token or case text', async () => {
-  const server = await useProcess(await useStorage());
+  const server = await givenProcess(await givenStorage());
   const school = await server.foundSchool();
   const { token } = await school.join('reporter');
   const headers = {
@@ -56,8 +56,8 @@ test('SIGTERM lets a call finish, and no log holds a token or case text', async 
 });
 
 test('killed under load, it has every acknowledged write after a restart', async () => {
-  const env = await useStorage();
-  const server = await useProcess(env);
+  const env = await givenStorage();
+  const server = await givenProcess(env);
   const school = await server.foundSchool();
   const acknowledged = new Map();
   const lanes = Array.from({ length: 16 }, async () => {
@@ -71,7 +71,7 @@ test('killed under load, it has every acknowledged write after a restart', async
   });
   await Promise.allSettled(lanes);
 
-  const restarted = await useProcess(env);
+  const restarted = await givenProcess(env);
   const stored = await listAll(clientOf(restarted.url, school.admin.token));
   const versions = new Map(stored.map(({ id, version }) => [id, version]));
   expect(acknowledged.size).toBeGreaterThan(400);
@@ -79,27 +79,27 @@ test('killed under load, it has every acknowledged write after a restart', async
 });
 
 test('a backup of a running server restores, photos included', async () => {
-  const env = { DATA_DIR: useFolder() };
-  const school = await (await useProcess(env)).foundSchool();
+  const env = { DATA_DIR: givenFolder() };
+  const school = await (await givenProcess(env)).foundSchool();
   const subject = await school.report(school.admin);
   const { body: photo } = await upload(school.admin, subject.id, await plainJpeg());
-  const copy = join(useFolder(), 'copy.sqlite');
+  const copy = join(givenFolder(), 'copy.sqlite');
   expect(runCommand(command, ['backup', copy], env).status).toBe(0);
   expect(runCommand(command, ['backup', copy], env).stderr).toContain('exists');
-  expect(runCommand(command, ['backup', `${copy}2`], { DATA_DIR: useFolder() }).stderr).toContain(
+  expect(runCommand(command, ['backup', `${copy}2`], { DATA_DIR: givenFolder() }).stderr).toContain(
     'DATA_DIR',
   );
 
-  const DATA_DIR = useFolder();
+  const DATA_DIR = givenFolder();
   copyFileSync(copy, sqliteFileIn(DATA_DIR));
-  const restored = clientOf((await useProcess({ DATA_DIR })).url, school.admin.token);
+  const restored = clientOf((await givenProcess({ DATA_DIR })).url, school.admin.token);
   for (const path of [`/cases/${subject.id}`, `/photos/${photo.id}`]) {
     expect(await restored.ok('GET', path)).toEqual(await school.admin.ok('GET', path));
   }
 });
 
 test('a database from a newer release is refused untouched', () => {
-  const DATA_DIR = useFolder();
+  const DATA_DIR = givenFolder();
   const file = sqliteFileIn(DATA_DIR);
   new Sqlite(file)
     .exec(
@@ -115,9 +115,9 @@ test('a database from a newer release is refused untouched', () => {
 test.skipIf(process.platform === 'win32')(
   'a disk that takes no more gives a clear error, and loses nothing that was acknowledged',
   async () => {
-    const env = { DATA_DIR: useFolder() };
+    const env = { DATA_DIR: givenFolder() };
     // A limit on the size of a file fails writes as a full disk does, and needs no root.
-    const server = await useProcess(env, ['sh', '-c', 'ulimit -f 4000; exec "$@"', 'sh']);
+    const server = await givenProcess(env, ['sh', '-c', 'ulimit -f 4000; exec "$@"', 'sh']);
     const school = await server.foundSchool();
     const replies = [];
     while (replies.every(({ status }) => status === 201)) {
@@ -130,13 +130,15 @@ test.skipIf(process.platform === 'win32')(
     const idsFor = async (client) => (await listAll(client)).map(({ id }) => id).sort();
     expect(await idsFor(school.admin)).toEqual(saved);
     await server.stop('SIGKILL');
-    expect(await idsFor(clientOf((await useProcess(env)).url, school.admin.token))).toEqual(saved);
+    expect(await idsFor(clientOf((await givenProcess(env)).url, school.admin.token))).toEqual(
+      saved,
+    );
   },
 );
 
 test('each limit refuses, with the heap capped at 256 MB', async () => {
-  const server = await useProcess({
-    ...(await useStorage()),
+  const server = await givenProcess({
+    ...(await givenStorage()),
     NODE_OPTIONS: '--max-old-space-size=256',
   });
   const { admin, site, ...school } = await server.foundSchool({ paths: [['Yard']] });

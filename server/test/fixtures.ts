@@ -29,7 +29,7 @@ function watchReplies(app: App, faults: string[]) {
 }
 
 /** A server for this test, on a clock that moves only when told. Every reply is checked. */
-export async function useServer(options: TestServerOptions = {}) {
+export async function givenServer(options: TestServerOptions = {}) {
   const clock = fakeClock();
   const faults: string[] = [];
   const server = await startTestServer({
@@ -44,15 +44,15 @@ export async function useServer(options: TestServerOptions = {}) {
   return { server, clock };
 }
 
-export async function useSchool(options?: TestServerOptions) {
-  const { server, clock } = await useServer(options);
+export async function givenSchool(options?: TestServerOptions) {
+  const { server, clock } = await givenServer(options);
   const school = await server.foundSchool();
   const janitor = await school.join('janitor');
   const reporter = await school.join('reporter');
   return { server, clock, school, admin: school.admin, site: school.site, janitor, reporter };
 }
 
-export function useFolder() {
+export function givenFolder() {
   const folder = mkdtempSync(join(tmpdir(), 'janitorial-test-'));
   onTestFinished(() => rmSync(folder, { recursive: true, force: true }));
   return folder;
@@ -74,7 +74,7 @@ export async function listAll(client: Client, query = 'limit=200') {
 }
 
 /** An open app. It acknowledges every push. */
-export async function useSocket(url: string, token: unknown, options?: Partial<ManagerOptions>) {
+export async function givenSocket(url: string, token: unknown, options?: Partial<ManagerOptions>) {
   const socket = io(url, {
     path: '/api/socket',
     transports: ['websocket'],

@@ -7,16 +7,16 @@ import { readStorage } from '../src/settings';
 import { DAY, MINUTE } from '../src/time';
 import { startCluster } from './cluster';
 import { POSTGRES_URL, createPostgresDatabase, queryPostgres } from './databases';
-import { fakeClock, listAll, useFolder, useServer, useSocket } from './fixtures';
+import { fakeClock, listAll, givenFolder, givenServer, givenSocket } from './fixtures';
 import { act, clientOf, upload } from './harness';
 import { plainJpeg } from './images';
 
 /** Two instances that start together on an empty database. */
-async function usePair(DATABASE_URL, options) {
+async function givenPair(DATABASE_URL, options) {
   const clock = fakeClock();
   const [one, two] = await Promise.all(
     [1, 2].map(
-      async () => (await useServer({ env: { DATABASE_URL }, now: clock.now, ...options })).server,
+      async () => (await givenServer({ env: { DATABASE_URL }, now: clock.now, ...options })).server,
     ),
   );
   const school = await one.foundSchool();
@@ -29,7 +29,7 @@ describe.runIf(POSTGRES_URL)('two instances', () => {
   const newDatabase = () => createPostgresDatabase(POSTGRES_URL);
 
   test('share sign-in limits, live updates and sign-outs', async () => {
-    const { one, two, school, admin, reporter } = await usePair(await newDatabase());
+    const { one, two, school, admin, reporter } = await givenPair(await newDatabase());
     const asked = await Promise.all(
       [one, two, one, two, one, two, one, two].map(({ guest }) =>
         guest.send('POST', '/auth/request-code', { email: 'anna@example.org' }),
@@ -37,7 +37,7 @@ describe.runIf(POSTGRES_URL)('two instances', () => {
     );
     expect(asked.filter(({ status }) => status === 204)).toHaveLength(5);
 
-    const { socket, payloadsOf } = await useSocket(two.url, reporter.token);
+    const { socket, payloadsOf } = await givenSocket(two.url, reporter.token);
     const subject = await school.report(reporter);
     const elsewhere = clientOf(two.url, reporter.token);
     await listAll(elsewhere);
@@ -53,7 +53,7 @@ describe.runIf(POSTGRES_URL)('two instances', () => {
   });
 
   test('send each push and mail once, and complete a deletion once', async () => {
-    const { one, two, clock, school, admin, reporter, runJobs } = await usePair(
+    const { one, two, clock, school, admin, reporter, runJobs } = await givenPair(
       await newDatabase(),
       { onMail() {} },
     );
@@ -81,8 +81,8 @@ describe.runIf(POSTGRES_URL)('two instances', () => {
   test('survive restarts of the database', async () => {
     const cluster = await startCluster();
     onTestFinished(cluster.remove);
-    const { one, two, school, reporter } = await usePair(cluster.url);
-    const { heard } = await useSocket(two.url, reporter.token);
+    const { one, two, school, reporter } = await givenPair(cluster.url);
+    const { heard } = await givenSocket(two.url, reporter.token);
     for (let restart = 0; restart < 2; restart++) {
       await cluster.restart(async () => {
         expect((await one.guest.send('GET', '/health')).status).toBe(503);
@@ -96,18 +96,18 @@ describe.runIf(POSTGRES_URL)('two instances', () => {
 
   test('a backup restores with pg_restore, and a newer database is refused', async () => {
     const DATABASE_URL = await newDatabase();
-    const { school, admin } = await usePair(DATABASE_URL);
+    const { school, admin } = await givenPair(DATABASE_URL);
     const { body: photo } = await upload(admin, (await school.report(admin)).id, await plainJpeg());
-    const file = join(useFolder(), 'copy.dump');
+    const file = join(givenFolder(), 'copy.dump');
     await backUp(readStorage({ DATABASE_URL }), file);
 
     const env = { DATABASE_URL: await newDatabase() };
     execFileSync('pg_restore', ['--no-owner', `--dbname=${env.DATABASE_URL}`, file]);
-    const restored = clientOf((await useServer({ env })).server.url, admin.token);
+    const restored = clientOf((await givenServer({ env })).server.url, admin.token);
     expect(await restored.ok('GET', `/photos/${photo.id}`)).toEqual(
       await admin.ok('GET', `/photos/${photo.id}`),
     );
     await queryPostgres(env.DATABASE_URL, 'insert into migrations values (999)');
-    await expect(useServer({ env })).rejects.toThrow('newer release');
+    await expect(givenServer({ env })).rejects.toThrow('newer release');
   });
 });

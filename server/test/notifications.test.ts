@@ -3,7 +3,7 @@ import { describe, expect, test } from 'vitest';
 import { TEXTS } from '../src/locales';
 import { missingTranslations } from '../src/locales/missing';
 import { MINUTE, SECOND } from '../src/time';
-import { fakeClock, useFolder, useSchool, useServer, useSocket } from './fixtures';
+import { fakeClock, givenFolder, givenSchool, givenServer, givenSocket } from './fixtures';
 import { act, tryAct, upload } from './harness';
 import { plainJpeg } from './images';
 
@@ -20,7 +20,7 @@ const waiting = (server) =>
 
 describe('pushes', () => {
   test('go once to those concerned, and never to the actor', async () => {
-    const { server, school, admin, janitor, reporter } = await useSchool();
+    const { server, school, admin, janitor, reporter } = await givenSchool();
     await school.join('janitor', { siteIds: [(await school.addSite('Annex')).id] });
     const report = school.newCase({ priority: 'urgent' });
     const subject = await reporter.ok('POST', '/cases', report);
@@ -40,9 +40,9 @@ describe('pushes', () => {
   });
 
   test("are in the recipient's language, and hold no comment text", async () => {
-    const { server, school, janitor, reporter } = await useSchool();
+    const { server, school, janitor, reporter } = await givenSchool();
     await reporter.ok('PUT', '/me', { version: 1, language: 'sv' });
-    const { payloadsOf } = await useSocket(server.url, reporter.token);
+    const { payloadsOf } = await givenSocket(server.url, reporter.token);
     const { id } = await act(janitor, await school.report(reporter), 'commented', {
       text: 'Private',
     });
@@ -55,13 +55,13 @@ describe('pushes', () => {
   });
 
   test('that were stored but not sent go out after a restart', async () => {
-    const env = { DATA_DIR: useFolder() };
-    const { server, school, janitor, reporter } = await useSchool({ env });
+    const env = { DATA_DIR: givenFolder() };
+    const { server, school, janitor, reporter } = await givenSchool({ env });
     await server.context.tasks.stop();
     const subject = await act(janitor, await school.report(reporter), 'accepted');
     expect(await takePushes(server)).toEqual([]);
     await server.close();
-    const { server: restarted } = await useServer({ env });
+    const { server: restarted } = await givenServer({ env });
     await restarted.runJobs();
     expect(await takePushes(restarted)).toEqual([line(reporter, 'accepted', subject)]);
   });
@@ -76,11 +76,11 @@ describe('pushes', () => {
 describe('missed pushes', () => {
   test('share one mail after two minutes, and an acknowledged one gets none', async () => {
     const env = { PUBLIC_URL: 'https://cases.example.org/' };
-    const { server, clock, school, admin, janitor, reporter } = await useSchool({
+    const { server, clock, school, admin, janitor, reporter } = await givenSchool({
       env,
       onMail() {},
     });
-    await useSocket(server.url, janitor.token);
+    await givenSocket(server.url, janitor.token);
     const subject = await act(admin, await school.report(reporter), 'assigned', {
       assigneeId: janitor.id,
     });
@@ -107,7 +107,7 @@ describe('missed pushes', () => {
     let isDown = false;
     const { now, advance } = fakeClock();
     const onMail = () => (isDown ? Promise.reject(new Error('Down')) : undefined);
-    const { server, school, admin, janitor, reporter } = await useSchool({ now, onMail });
+    const { server, school, admin, janitor, reporter } = await givenSchool({ now, onMail });
     await server.settle();
     server.mails.length = 0;
     isDown = true;
@@ -127,11 +127,11 @@ describe('missed pushes', () => {
 
 describe('live updates', () => {
   test('reach the readers of a case, and nobody who has just lost it', async () => {
-    const { server, school, admin, janitor, reporter } = await useSchool();
+    const { server, school, admin, janitor, reporter } = await givenSchool();
     const neighbour = await school.join('reporter');
     const annex = await school.addSite('Annex');
     const [ofAuthor, ofJanitor, ofNeighbour] = await Promise.all(
-      [reporter, janitor, neighbour].map(({ token }) => useSocket(server.url, token)),
+      [reporter, janitor, neighbour].map(({ token }) => givenSocket(server.url, token)),
     );
     const subject = await school.report(reporter);
     await upload(reporter, subject.id, await plainJpeg());
@@ -151,13 +151,13 @@ describe('live updates', () => {
   });
 
   test('need a token, and end with it', async () => {
-    const { server, admin, janitor, reporter } = await useSchool();
+    const { server, admin, janitor, reporter } = await givenSchool();
     for (const token of [undefined, 'wrong', { length: 1 }]) {
-      await expect(useSocket(server.url, token)).rejects.toThrow('unauthenticated');
+      await expect(givenSocket(server.url, token)).rejects.toThrow('unauthenticated');
     }
     const otherDevice = await server.signIn(reporter.email);
     const apps = await Promise.all(
-      [reporter, janitor, otherDevice].map(({ token }) => useSocket(server.url, token)),
+      [reporter, janitor, otherDevice].map(({ token }) => givenSocket(server.url, token)),
     );
     await reporter.ok('POST', '/auth/sign-out');
     await admin.ok('PUT', `/members/${janitor.id}`, { version: 1, active: false });
@@ -165,6 +165,6 @@ describe('live updates', () => {
       .poll(() => apps.map(({ socket }) => socket.connected))
       .toEqual([false, false, true]);
     const { token } = await server.signIn(janitor.email);
-    await expect(useSocket(server.url, token)).rejects.toThrow('member_inactive');
+    await expect(givenSocket(server.url, token)).rejects.toThrow('member_inactive');
   });
 });

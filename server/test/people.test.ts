@@ -1,12 +1,12 @@
 import { expect, test } from 'vitest';
-import { meOf, useSchool } from './fixtures';
+import { meOf, givenSchool } from './fixtures';
 import { act } from './harness';
 
 const change = (admin, { id }, fields, version = 1) =>
   admin.send('PUT', `/members/${id}`, { version, ...fields });
 
 test('the last administrator stays, also when two demote each other at once', async () => {
-  const { admin, school, site } = await useSchool();
+  const { admin, school, site } = await givenSchool();
   expect((await change(admin, admin, { role: 'janitor', siteIds: [] })).code).toBe('last_admin');
   expect((await change(admin, admin, { active: false })).code).toBe('last_admin');
   const other = await school.join('admin');
@@ -19,7 +19,7 @@ test('the last administrator stays, also when two demote each other at once', as
 test.each(['deactivated', 'made a reporter', 'taken off the site'])(
   'a janitor who is %s has their unfinished cases released',
   async (way) => {
-    const { admin, school, janitor, reporter } = await useSchool();
+    const { admin, school, janitor, reporter } = await givenSchool();
     const start = async () =>
       act(janitor, await act(janitor, await school.report(reporter), 'accepted'), 'started');
     const held = await act(janitor, await start(), 'held', { text: 'Needs a part' });
@@ -45,7 +45,7 @@ test.each(['deactivated', 'made a reporter', 'taken off the site'])(
 );
 
 test('a member needs a site, and a stale version is refused', async () => {
-  const { admin, janitor } = await useSchool();
+  const { admin, janitor } = await givenSchool();
   expect((await change(admin, janitor, { siteIds: [] })).field).toBe('siteIds');
   expect((await change(admin, janitor, { role: 'admin' }, 2)).status).toBe(409);
   const body = { version: 1, notifications: { urgent: false } };
@@ -55,7 +55,7 @@ test('a member needs a site, and a stale version is refused', async () => {
 });
 
 test("a push token is its last member's, hidden from others, and cleared on sign-out", async () => {
-  const { server, admin, janitor, reporter } = await useSchool();
+  const { server, admin, janitor, reporter } = await givenSchool();
   for (const person of [janitor, reporter])
     await person.ok('PUT', '/me/push-token', { token: 'device' });
   expect((await meOf(janitor)).member.pushToken).toBeNull();

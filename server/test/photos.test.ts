@@ -1,14 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
-import { useSchool } from './fixtures';
+import { givenSchool } from './fixtures';
 import { act, upload } from './harness';
 import { noisyJpeg, plainJpeg } from './images';
 
 const jpeg = await plainJpeg();
 
 test('a photo is turned upright, fitted, stripped of metadata, and shown to readers only', async () => {
-  const { school, reporter, janitor } = await useSchool();
+  const { school, reporter, janitor } = await givenSchool();
   const subject = await school.report(reporter);
   const sideways = await sharp(await plainJpeg(3200, 2400))
     .withMetadata({ orientation: 6 })
@@ -36,7 +36,7 @@ test('a photo is turned upright, fitted, stripped of metadata, and shown to read
 });
 
 test("a report and a completion take three each, from their owner, and a repeat isn't a fourth", async () => {
-  const { school, reporter, janitor } = await useSchool();
+  const { school, reporter, janitor } = await givenSchool();
   const started = await act(
     janitor,
     await act(janitor, await school.report(reporter), 'accepted'),
@@ -63,7 +63,7 @@ test("a report and a completion take three each, from their owner, and a repeat 
 });
 
 test('what is not a whole JPEG is refused', async () => {
-  const { school, reporter } = await useSchool();
+  const { school, reporter } = await givenSchool();
   const { id } = await school.report(reporter);
   const cutShort = (await noisyJpeg(400, 300)).subarray(0, 5000);
   for (const bytes of [await sharp(jpeg).png().toBuffer(), cutShort, Buffer.alloc(0)]) {

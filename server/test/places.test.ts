@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
-import { useSchool } from './fixtures';
+import { givenSchool } from './fixtures';
 
 const add = (admin, site, name, parentId = null, id = randomUUID()) =>
   admin.send('PUT', `/locations/${id}`, { siteId: site.id, parentId, name });
@@ -10,7 +10,7 @@ const importInto = (admin, site, paths) =>
   admin.send('POST', `/sites/${site.id}/locations/import`, { paths });
 
 test('a resent site create answers with the site as it is now', async () => {
-  const { admin, reporter, school } = await useSchool();
+  const { admin, reporter, school } = await givenSchool();
   const path = `/sites/${randomUUID()}`;
   expect((await admin.send('PUT', path, { name: 'Annex' })).status).toBe(201);
   const renamed = await admin.ok('PUT', path, { name: 'Gym', archived: true, version: 1 });
@@ -26,7 +26,7 @@ test('a resent site create answers with the site as it is now', async () => {
 });
 
 test('a tree has four levels, and a node never moves', async () => {
-  const { admin, site } = await useSchool();
+  const { admin, site } = await givenSchool();
   const { body: fourth } = await add(admin, site, 'Cupboard', site.rooms[0].id);
   expect(fourth.level).toBe(4);
   expect((await add(admin, site, 'Cupboard', fourth.parentId, fourth.id)).status).toBe(200);
@@ -35,7 +35,7 @@ test('a tree has four levels, and a node never moves', async () => {
 });
 
 test('unarchived siblings differ by more than letter case, also when added at once', async () => {
-  const { admin, site } = await useSchool();
+  const { admin, site } = await givenSchool();
   const replies = await Promise.all(
     ['Äng', 'äNG', 'A\u0308ng'].map((name) => add(admin, site, name)),
   );
@@ -48,7 +48,7 @@ test('unarchived siblings differ by more than letter case, also when added at on
 });
 
 test('an import reuses nodes, and is all or nothing', async () => {
-  const { admin, site } = await useSchool();
+  const { admin, site } = await givenSchool();
   const paths = [['building a', 'FLOOR 1', 'Room 103'], ['Yard'], [' Yard ']];
   expect((await importInto(admin, site, [...paths, [...'abcde']])).code).toBe('too_deep');
   expect((await importInto(admin, site, [...paths, ['']])).field).toBe('paths');
@@ -57,7 +57,7 @@ test('an import reuses nodes, and is all or nothing', async () => {
 });
 
 test('the ETag holds until the tree changes, compressed or not', async () => {
-  const { admin, site, reporter } = await useSchool();
+  const { admin, site, reporter } = await givenSchool();
   await importInto(
     admin,
     site,
@@ -77,7 +77,7 @@ test('the ETag holds until the tree changes, compressed or not', async () => {
 });
 
 test('archiving refuses new cases below it, but not repeats, and old cases keep their path', async () => {
-  const { admin, site, reporter, school } = await useSchool();
+  const { admin, site, reporter, school } = await givenSchool();
   const report = school.newCase();
   await reporter.ok('POST', '/cases', report);
   const { body: archived } = await change(admin, site.locations[0], {

@@ -5,15 +5,15 @@ import { readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { expect, onTestFinished, test } from 'vitest';
 import { callTls, makeCertificate } from './certificate';
-import { useFolder, useSchool, useSocket } from './fixtures';
+import { givenFolder, givenSchool, givenSocket } from './fixtures';
 import { freePort } from './ports';
 
 test.runIf(process.env.TEST_NGINX)(
   'behind nginx, the API and the socket work over HTTPS',
   async () => {
     const env = { TRUST_PROXY: '127.0.0.1', SMTP_URL: 'smtp://127.0.0.1' };
-    const { server, school, reporter } = await useSchool({ env, onMail() {} });
-    const folder = useFolder();
+    const { server, school, reporter } = await givenSchool({ env, onMail() {} });
+    const folder = givenFolder();
     const { ca } = makeCertificate(folder);
     const address = `127.0.0.1:${await freePort()}`;
     const manual = readFileSync(new URL('../../docs/operating.md', import.meta.url), 'utf8');
@@ -48,7 +48,7 @@ test.runIf(process.env.TEST_NGINX)(
       status: 204,
       headers: { 'strict-transport-security': expect.any(String) },
     });
-    const { payloadsOf } = await useSocket(url, reporter.token, { ca });
+    const { payloadsOf } = await givenSocket(url, reporter.token, { ca });
     const { id } = await school.report(reporter);
     await expect.poll(() => payloadsOf('case.changed')).toEqual([{ caseId: id, version: 1 }]);
     expect(

@@ -4,15 +4,15 @@ import { gunzipSync } from 'node:zlib';
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
 import { sqliteFileIn } from '../src/db/sqlite';
-import { listAll, useFolder, useServer } from './fixtures';
+import { listAll, givenFolder, givenServer } from './fixtures';
 import { act } from './harness';
 
 const folder = new URL('releases/', import.meta.url);
 
 test.each(readdirSync(folder))('%s opens, and its case can be worked on', async (name) => {
-  const DATA_DIR = useFolder();
+  const DATA_DIR = givenFolder();
   writeFileSync(sqliteFileIn(DATA_DIR), gunzipSync(readFileSync(new URL(name, folder))));
-  const { server } = await useServer({ env: { DATA_DIR } });
+  const { server } = await givenServer({ env: { DATA_DIR } });
   const reporter = await server.signIn('reporter@example.org');
   const [listed] = await listAll(reporter);
   expect(listed).toMatchObject({ title: 'Leaking tap', status: 'done', assigneeName: 'janitor' });

@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import Papa from 'papaparse';
 import sharp from 'sharp';
 import { describe, expect, test } from 'vitest';
-import { useSchool } from './fixtures';
+import { givenSchool } from './fixtures';
 import { upload } from './harness';
 
 const folder = process.env.SAMPLE_DATA;
@@ -15,7 +15,7 @@ describe.runIf(folder)('sample data', () => {
     ['soda-hall', 253],
     ['tum-buildings', 585],
   ])('%s becomes %i nodes that take a report', async (name, nodes) => {
-    const { school, admin } = await useSchool();
+    const { school, admin } = await givenSchool();
     const csv = readFileSync(join(folder, 'trees', `${name}.csv`), 'utf8');
     const rows = Papa.parse(csv, { skipEmptyLines: true }).data.slice(1);
     const paths = rows.map((row) => row.filter(Boolean));
@@ -26,7 +26,7 @@ describe.runIf(folder)('sample data', () => {
   });
 
   test('each JPEG arrives upright with no metadata, and a HEIC is refused', async () => {
-    const { school, reporter } = await useSchool();
+    const { school, reporter } = await givenSchool();
     for (const name of readdirSync(join(folder, 'photos'))) {
       const { id } = await school.report(reporter);
       const { body, code } = await upload(reporter, id, readFileSync(join(folder, 'photos', name)));

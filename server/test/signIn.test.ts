@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { DAY, MINUTE, SECOND } from '../src/time';
-import { meOf, useSchool, useServer } from './fixtures';
+import { meOf, givenSchool, givenServer } from './fixtures';
 
 const email = 'anna@example.org';
 const verify = (server, code) => server.guest.send('POST', '/auth/verify', { email, code });
@@ -8,7 +8,7 @@ const ask = (server, to = email) => server.guest.send('POST', '/auth/request-cod
 
 describe('codes', () => {
   test('a code works once, and a newer one ends it', async () => {
-    const { server } = await useServer();
+    const { server } = await givenServer();
     const older = await server.requestCode(email);
     const newer = await server.requestCode(email);
     if (older !== newer) expect((await verify(server, older)).code).toBe('invalid_code');
@@ -22,7 +22,7 @@ describe('codes', () => {
     [0, 4, 200],
     [0, 5, 401],
   ])('after %i ms and %i wrong tries, the right code gets %i', async (wait, tries, status) => {
-    const { server, clock } = await useServer();
+    const { server, clock } = await givenServer();
     const code = await server.requestCode(email);
     await Promise.all(Array.from({ length: tries }, () => verify(server, 'wrong')));
     clock.advance(wait);
@@ -30,7 +30,7 @@ describe('codes', () => {
   });
 
   test('an address gets 5 codes in 15 minutes and 20 a day', async () => {
-    const { server, clock } = await useServer();
+    const { server, clock } = await givenServer();
     for (let round = 0; round < 4; round++) {
       const replies = await Promise.all(Array.from({ length: 7 }, () => ask(server)));
       expect(replies.filter(({ status }) => status === 204)).toHaveLength(5);
@@ -43,7 +43,7 @@ describe('codes', () => {
   });
 
   test('a network address gets 600 codes in 15 minutes, whatever it claims to be', async () => {
-    const { server, clock } = await useServer();
+    const { server, clock } = await givenServer();
     for (let count = 0; count < 600; count++) await server.requestCode(`p${count}@example.org`);
     const forged = { 'x-forwarded-for': '192.0.2.1' };
     const refused = await server.guest.send('POST', '/auth/request-code', { email }, forged);
@@ -55,7 +55,7 @@ describe('codes', () => {
 
 describe('tokens', () => {
   test('one ends on sign-out, or after 90 days unused', async () => {
-    const { server, clock } = await useServer();
+    const { server, clock } = await givenServer();
     const used = await server.signIn(email);
     const unused = await server.signIn(email);
     clock.advance(89 * DAY);
@@ -72,7 +72,7 @@ describe('tokens', () => {
   });
 
   test('RATE_LIMIT counts the calls of each member in a minute', async () => {
-    const { clock, janitor, reporter } = await useSchool({ env: { RATE_LIMIT: '10' } });
+    const { clock, janitor, reporter } = await givenSchool({ env: { RATE_LIMIT: '10' } });
     for (let call = 0; call < 10; call++) await meOf(reporter);
     clock.advance(20 * SECOND);
     const refused = await reporter.send('GET', '/me');
@@ -88,7 +88,7 @@ describe('invites', () => {
     school.admin.ok('POST', '/invites', { email: to, role: 'reporter' });
 
   test("one joins at sign-in, in any letter case, with the organization's language", async () => {
-    const { server } = await useServer();
+    const { server } = await givenServer();
     const school = await server.foundSchool({ language: 'sv' });
     await invite(school, ' Anna@Example.org');
     const { member } = await server.signIn('aNNa@example.org');
@@ -100,7 +100,7 @@ describe('invites', () => {
   });
 
   test('several give a choice, and then the others move nobody', async () => {
-    const { server } = await useServer();
+    const { server } = await givenServer();
     const first = await invite(await server.foundSchool());
     const second = await invite(await server.foundSchool());
     const anna = await server.signIn(email);
@@ -113,7 +113,7 @@ describe('invites', () => {
   });
 
   test('a replaced, revoked or expired one joins nothing', async () => {
-    const { server, clock, school, admin } = await useSchool();
+    const { server, clock, school, admin } = await givenSchool();
     const replaced = await invite(school);
     const revoked = await invite(school);
     await admin.ok('DELETE', `/invites/${revoked.id}`);
@@ -132,7 +132,7 @@ describe('invites', () => {
   });
 
   test('the only member of an organization may leave it for an invite, until it has a case', async () => {
-    const { server, school } = await useSchool();
+    const { server, school } = await givenSchool();
     const [unused, used] = [await server.foundSchool(), await server.foundSchool()];
     await used.report(used.admin);
     const refused = await invite(school, used.admin.email);
@@ -147,7 +147,7 @@ describe('invites', () => {
   });
 
   test('an organization sends 1,000 a day', async () => {
-    const { server, clock } = await useServer();
+    const { server, clock } = await givenServer();
     const school = await server.foundSchool();
     for (let batch = 0; batch < 50; batch++) {
       await Promise.all(Array.from({ length: 20 }, (_, n) => invite(school, `p${n}@example.org`)));
@@ -158,7 +158,7 @@ describe('invites', () => {
   });
 
   test('two foundings at once make one organization', async () => {
-    const { server } = await useServer();
+    const { server } = await givenServer();
     const anna = await server.signIn(email);
     const body = { name: 'North School', siteName: 'Main', language: 'en' };
     const replies = await Promise.all([1, 2].map(() => anna.send('POST', '/organizations', body)));

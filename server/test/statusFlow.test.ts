@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { HOUR } from '../src/time';
-import { useSchool } from './fixtures';
+import { givenSchool } from './fixtures';
 import { act, tryAct } from './harness';
 
 const UNFINISHED = ['open', 'accepted', 'planned', 'in_progress', 'on_hold'];
@@ -53,7 +53,7 @@ async function caseIn(status, { school, reporter, janitor, admin }) {
 test.each(Object.keys(WAYS))(
   'every action by every person on a case that is %s',
   async (status) => {
-    const world = await useSchool();
+    const world = await givenSchool();
     const { server, school, admin, janitor, reporter } = world;
     const annex = await school.addSite('Annex');
     const colleague = await school.join('janitor');
@@ -88,7 +88,7 @@ test.each(Object.keys(WAYS))(
 );
 
 test('20 Accepts at once have one winner', async () => {
-  const { school, reporter } = await useSchool();
+  const { school, reporter } = await givenSchool();
   const janitors = await Promise.all(Array.from({ length: 20 }, () => school.join('janitor')));
   const subject = await school.report(reporter);
   const replies = await Promise.all(
@@ -103,7 +103,7 @@ test('20 Accepts at once have one winner', async () => {
 });
 
 test('a repeat changes nothing, and the same id with other content is taken', async () => {
-  const { school, reporter, janitor, admin } = await useSchool();
+  const { school, reporter, janitor, admin } = await givenSchool();
   const report = school.newCase({ description: ' ' });
   const sent = await Promise.all([1, 2, 3].map(() => reporter.send('POST', '/cases', report)));
   expect(sent.map(({ status }) => status).sort()).toEqual([200, 200, 201]);
@@ -130,7 +130,7 @@ test('a repeat changes nothing, and the same id with other content is taken', as
 });
 
 test('Reopen works at 167 hours and is refused at 169', async () => {
-  const world = await useSchool();
+  const world = await givenSchool();
   const { clock, reporter, janitor } = world;
   const [early, late] = [await caseIn('done', world), await caseIn('done', world)];
   clock.advance(167 * HOUR);
@@ -141,7 +141,7 @@ test('Reopen works at 167 hours and is refused at 169', async () => {
 });
 
 test('Assign takes only eligible people, and the workload counts all but cancelled cases', async () => {
-  const world = await useSchool();
+  const world = await givenSchool();
   const { school, admin, reporter, janitor, site } = world;
   const assign = async (assigneeId, fields) =>
     tryAct(admin, await school.report(reporter), 'assigned', { assigneeId, ...fields });

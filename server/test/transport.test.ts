@@ -7,7 +7,7 @@ import { SMTPServer } from 'smtp-server';
 import { expect, onTestFinished, test } from 'vitest';
 import { readSettings } from '../src/settings';
 import { callTls, makeCertificate } from './certificate';
-import { useFolder, useServer, useSocket } from './fixtures';
+import { givenFolder, givenServer, givenSocket } from './fixtures';
 import { driverOf } from './harness';
 
 const SMTP_URL = 'smtp://mail.example.org';
@@ -40,14 +40,16 @@ test('a remote database gets verified TLS, and a local one needs none', () => {
 });
 
 test('HTTPS serves the API and the socket, with HSTS', async () => {
-  const { env, ca } = makeCertificate(useFolder());
-  const { server } = await useServer({ env });
+  const { env, ca } = makeCertificate(givenFolder());
+  const { server } = await givenServer({ env });
   const email = 'anna@example.org';
   const { headers } = await callTls(ca, `${server.url}/api/auth/request-code`, { email });
   expect(headers['strict-transport-security']).toMatch(/max-age=\d{8}/);
   const code = server.lines.at(-1).slice(-6);
   const { body } = await callTls(ca, `${server.url}/api/auth/verify`, { email, code });
-  expect((await useSocket(server.url, JSON.parse(body).token, { ca })).socket.connected).toBe(true);
+  expect((await givenSocket(server.url, JSON.parse(body).token, { ca })).socket.connected).toBe(
+    true,
+  );
 });
 
 test('mail goes through a real SMTP server, and text cannot become a header', async () => {
@@ -68,7 +70,7 @@ test('mail goes through a real SMTP server, and text cannot become a header', as
     SMTP_URL: `smtp://app:p%40ss@127.0.0.1:${smtp.server.address().port}`,
     MAIL_FROM: 'desk@example.org',
   };
-  const { server } = await useServer({ env });
+  const { server } = await givenServer({ env });
   const driver = driverOf(server.url, async () => /Subject: (\d{6})/.exec(received.at(-1).raw)[1]);
   const { admin } = await driver.foundSchool({ name: '<b>\r\nBcc: x@example.org', language: 'sv' });
   await admin.ok('POST', '/invites', { email: 'new@example.org', role: 'janitor' });
@@ -85,7 +87,7 @@ test('mail goes through a real SMTP server, and text cannot become a header', as
 });
 
 test('the web app is served compressed, and only hashed files are cached long', async () => {
-  const folder = useFolder();
+  const folder = givenFolder();
   const asset = 'assets/__node_modules/.fonts/inter.abc.ttf';
   const files = {
     'index.html': 'App',
@@ -98,7 +100,7 @@ test('the web app is served compressed, and only hashed files are cached long', 
     mkdirSync(dirname(join(folder, 'web', name)), { recursive: true });
     writeFileSync(join(folder, 'web', name), content);
   }
-  const { server } = await useServer({ webRoot: join(folder, 'web') });
+  const { server } = await givenServer({ webRoot: join(folder, 'web') });
   const get = (path) => fetch(`${server.url}/${path}`, { headers: { 'accept-encoding': 'br' } });
 
   for (const [path, body] of [
@@ -140,8 +142,8 @@ test('DEV_ORIGIN opens CORS to that origin alone', async () => {
     const reply = await server.guest.send('OPTIONS', '/me', undefined, headers);
     return reply.headers.get('access-control-allow-origin');
   };
-  const open = await useServer({ env: { DEV_ORIGIN } });
+  const open = await givenServer({ env: { DEV_ORIGIN } });
   expect(await allowed(open, DEV_ORIGIN)).toBe(DEV_ORIGIN);
   expect(await allowed(open, 'http://localhost:1')).toBeNull();
-  expect(await allowed(await useServer(), DEV_ORIGIN)).toBeNull();
+  expect(await allowed(await givenServer(), DEV_ORIGIN)).toBeNull();
 });

@@ -2,15 +2,15 @@
 import { randomUUID } from 'node:crypto';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { useSchool } from './fixtures';
+import { givenSchool } from './fixtures';
 import { upload } from './harness';
 import { plainJpeg } from './images';
 
 const jpeg = await plainJpeg();
 
 /** For each route: who may call it, and a valid call that names this school's records. */
-async function useCalls() {
-  const world = await useSchool();
+async function givenCalls() {
+  const world = await givenSchool();
   const { server, school, admin, janitor, reporter, site } = world;
   const subject = await school.report(reporter);
   const { body: photo } = await upload(reporter, subject.id, jpeg);
@@ -68,13 +68,13 @@ async function useCalls() {
 }
 
 test('every route but four needs a token', async () => {
-  const { server, guarded } = await useCalls();
+  const { server, guarded } = await givenCalls();
   for (const { name, send } of guarded)
     expect((await send(server.guest)).code, name).toBe('unauthenticated');
 });
 
 test("another organization's ids are not found, and its lists show none of them", async () => {
-  const { server, school, site, janitor, subject, guarded } = await useCalls();
+  const { server, school, site, janitor, subject, guarded } = await givenCalls();
   const other = await server.foundSchool();
   const secrets = new RegExp([school.organization.id, site.id, janitor.id, subject.id].join('|'));
   for (const { name, id, body, send } of guarded.filter(
@@ -105,7 +105,7 @@ test("another organization's ids are not found, and its lists show none of them"
 });
 
 test('administration is refused to reporters, janitors and people with no membership', async () => {
-  const { server, janitor, reporter, routes } = await useCalls();
+  const { server, janitor, reporter, routes } = await givenCalls();
   for (const person of [reporter, janitor, await server.signIn('nobody@example.org')]) {
     for (const { name, send } of routes.filter(({ by }) => by === 'admin')) {
       expect((await send(person)).code, name).toBe('forbidden');
@@ -114,7 +114,7 @@ test('administration is refused to reporters, janitors and people with no member
 });
 
 test('a deactivated member can only read /me, ask for deletion and sign out', async () => {
-  const { server, admin, reporter, guarded } = await useCalls();
+  const { server, admin, reporter, guarded } = await givenCalls();
   await admin.ok('PUT', `/members/${reporter.id}`, { version: 1, active: false });
   const deactivated = await server.signIn(reporter.email);
   for (const { name, by, send } of guarded.toSorted(
@@ -148,7 +148,7 @@ const oddValue = fc.oneof(
 const bytes = fc.uint8Array({ maxLength: 300 }).map(Buffer.from);
 
 test('malformed bodies, ids and queries never get a 500', async () => {
-  const { server, admin, routes } = await useCalls();
+  const { server, admin, routes } = await givenCalls();
   const names = [
     'cursor',
     'status',
@@ -181,7 +181,7 @@ test('malformed bodies, ids and queries never get a 500', async () => {
 });
 
 test('a damaged upload never gets a 500', async () => {
-  const { server, school, reporter } = await useSchool();
+  const { server, school, reporter } = await givenSchool();
   const start = `--edge\r\nContent-Disposition: form-data; name="id"\r\n\r\nID\r\n--edge\r\nContent-Disposition: form-data; name="file"; filename="a.jpg"\r\n\r\n`;
   const headers = { 'content-type': 'multipart/form-data; boundary=edge' };
   await fc.assert(

@@ -4,6 +4,7 @@ import { LRUCache } from 'lru-cache';
 import { memberOf, type Caller } from '../auth/access';
 import type { Db } from '../db/database';
 import { encodeCursor } from './cursor';
+import { hasNarrowDayRange } from './dayRange';
 import { compilePageQuery, type PageEntry } from './pageQuery';
 import { findCases } from './queries';
 
@@ -32,7 +33,8 @@ export function createCaseLister(db: Db): CaseLister {
     sizeCalculation: ({ json }) => json.length,
   });
 
-  async function findEntries(member: Member, query: CaseQuery): Promise<PageEntry[]> {
+  async function findEntries(member: Member, asked: CaseQuery): Promise<PageEntry[]> {
+    const query = { ...asked, isByDay: await hasNarrowDayRange(db, member.orgId, asked) };
     const key = JSON.stringify([member.id, member.version, query]);
     const known = queries.get(key) ?? { compiled: compilePageQuery(db, member, query) };
     queries.set(key, known);

@@ -15,8 +15,12 @@ import { sql, type CompiledQuery, type RawBuilder, type SelectQueryBuilder } fro
 import type { Db } from '../db/database';
 import type { CaseRow, Tables } from '../db/tables';
 import { decodeCursor } from './cursor';
+import { FIRST_DAY, LAST_DAY, hasDayRange } from './dayRange';
 
 export type PageEntry = Pick<CaseRow, 'id' | 'createdAt' | 'updatedAt'>;
+
+/** With `isByDay`, the planned days pick the cases, which are then sorted. */
+export type PageQuery = CaseQuery & { isByDay: boolean };
 
 type Owner = 'orgId' | 'siteId' | 'reporterId' | 'assigneeId';
 
@@ -32,6 +36,8 @@ interface Part {
 
 // Every other status needs an assignee.
 const UNASSIGNED_STATUSES: readonly Status[] = ['open', 'cancelled'];
+// A date moves these on to `planned`.
+const UNDATED_STATUSES: readonly Status[] = ['open', 'accepted'];
 
 /** The SQL twin of `isListedFor`, narrowed by the `assignee` filter. */
 function partsOf(person: Person, { assignee, site }: CaseQuery): Part[] {
@@ -53,11 +59,12 @@ function sitesOf(person: Person, { site }: CaseQuery): string[] | undefined {
   return site ? [site].filter((id) => belongsToSite(person, id)) : person.siteIds;
 }
 
-function statusesOf(part: Part, query: CaseQuery): Status[] {
+function statusesOf(part: Part, query: PageQuery): Status[] {
   return STATUSES.filter(
     (status) =>
       (!query.status || query.status.includes(status)) &&
       (part.assigneeId !== null || UNASSIGNED_STATUSES.includes(status)) &&
+      !(hasDayRange(query) && UNDATED_STATUSES.includes(status)) &&
       !(query.unscheduled && status === 'planned'),
   );
 }
@@ -65,28 +72,27 @@ function statusesOf(part: Part, query: CaseQuery): Status[] {
 function selectPart(
   db: Db,
   person: Person,
-  query: CaseQuery,
+  query: PageQuery,
   part: Part,
 ): SelectQueryBuilder<Tables, 'cases', PageEntry> {
-  const { plannedFrom, plannedTo, priority, cursor } = query;
-  const isByDay = Boolean(plannedFrom ?? plannedTo);
-  const indexed: (keyof CaseRow)[] = isByDay ? ['orgId'] : [part.owner, 'priority', 'createdAt'];
+  const { plannedFrom = FIRST_DAY, plannedTo = LAST_DAY, priority, cursor, isByDay } = query;
+  const indexed: (keyof CaseRow)[] = isByDay
+    ? ['orgId', 'plannedDate']
+    : [part.owner, 'status', 'priority', 'createdAt'];
   // No index serves an expression, which is the portable way to keep the planner on ours.
   const column = (name: keyof CaseRow): RawBuilder<string> =>
     indexed.includes(name) ? sql.ref(name) : sql`coalesce(${sql.ref(name)}, '')`;
 
   const sites = sitesOf(person, query);
   const statuses = statusesOf(part, query);
-  const isWholeHistory =
-    part.owner === 'orgId' && !isByDay && !priority && statuses.length === STATUSES.length;
+  const isWholeHistory = part.owner === 'orgId' && !priority && statuses.length === STATUSES.length;
 
-  let select = db
-    .selectFrom('cases')
-    .select(['id', 'createdAt', 'updatedAt'])
-    .where(column('orgId'), '=', person.orgId);
+  let select = db.selectFrom('cases').select(['id', 'createdAt', 'updatedAt']);
+  // Anyone else's parts are bound to their own id or their own sites.
+  if (person.role === 'admin' || isByDay) select = select.where(column('orgId'), '=', person.orgId);
   if (!isWholeHistory) {
     select = select
-      .where('status', 'in', statuses)
+      .where(column('status'), 'in', statuses)
       .where(column('priority'), 'in', priority ? [priority] : PRIORITIES);
   }
   if (sites) select = select.where(column('siteId'), 'in', sites);
@@ -94,8 +100,11 @@ function selectPart(
   if (part.assigneeId) select = select.where(column('assigneeId'), '=', part.assigneeId);
   if (part.assigneeId === null) select = select.where('assigneeId', 'is', null);
   if (part.notHeldBy) select = select.where(column('assigneeId'), 'not in', ['', part.notHeldBy]);
-  if (plannedFrom) select = select.where('plannedDate', '>=', plannedFrom);
-  if (plannedTo) select = select.where('plannedDate', '<=', plannedTo);
+  if (hasDayRange(query)) {
+    select = select
+      .where(column('plannedDate'), '>=', plannedFrom)
+      .where(column('plannedDate'), '<=', plannedTo);
+  }
   if (query.unscheduled) select = select.where('plannedDate', 'is', null);
   if (cursor) {
     const { createdAt, id } = decodeCursor(cursor);
@@ -111,7 +120,7 @@ function selectPart(
 export function compilePageQuery(
   db: Db,
   person: Person,
-  query: CaseQuery,
+  query: PageQuery,
 ): CompiledQuery<PageEntry> | null {
   if (sitesOf(person, query)?.length === 0) return null;
   const [first, ...others] = partsOf(person, query)

@@ -1,7 +1,5 @@
-import { STATUSES, UNFINISHED_STATUSES, type DayLoad, type SiteLoad } from '@janitorial/domain';
+import { UNFINISHED_STATUSES, type DayLoad, type SiteLoad } from '@janitorial/domain';
 import type { Db } from '../db/database';
-
-const COUNTED_STATUSES = STATUSES.filter((status) => status !== 'cancelled');
 
 // PostgreSQL answers counts and sums as strings, hence each `Number`.
 export async function dayLoadsOf(db: Db, orgId: string, day: string): Promise<DayLoad[]> {
@@ -13,7 +11,7 @@ export async function dayLoadsOf(db: Db, orgId: string, day: string): Promise<Da
       fn.sum('estimatedMinutes').as('minutes'),
     ])
     .where('orgId', '=', orgId)
-    .where('status', 'in', COUNTED_STATUSES)
+    .where('status', '!=', 'cancelled')
     .where('plannedDate', '=', day)
     .groupBy('assigneeId')
     .execute();

@@ -36,6 +36,34 @@ function connect(file: string, options?: Sqlite.Options): Connection {
   };
 }
 
+const TABLES_NAMING_PEOPLE = ['users', 'members', 'invites'];
+
+/**
+ * `secure_delete` zeroes a row where it is, but not a copy left on a page that it once moved from.
+ * Writing these tables afresh does, at a fraction of the cost of a `vacuum` with all the photos.
+ */
+function scrub(sqlite: Sqlite.Database): void {
+  const rewrite = sqlite.transaction(() => {
+    for (const table of TABLES_NAMING_PEOPLE) {
+      sqlite.exec(`
+        create temp table kept as select * from ${table};
+        delete from ${table};
+        insert into ${table} select * from kept;
+        drop table kept;
+      `);
+    }
+  });
+  // The same rows come back, so nothing may cascade.
+  sqlite.pragma('foreign_keys = off');
+  try {
+    rewrite.immediate();
+  } finally {
+    sqlite.pragma('foreign_keys = on');
+  }
+  const isBusy = sqlite.pragma('wal_checkpoint(truncate)', { simple: true });
+  if (isBusy) throw new Error('Another program is reading the database');
+}
+
 export async function openSqlite(file: string): Promise<Database> {
   if (file !== IN_MEMORY) mkdirSync(dirname(file), { recursive: true, mode: 0o700 });
   const writer = connect(file);
@@ -62,11 +90,7 @@ export async function openSqlite(file: string): Promise<Database> {
   return {
     read: reader.db,
     write,
-    scrub: () =>
-      writer.db.connection().execute(async () => {
-        const isBusy = writer.sqlite.pragma('wal_checkpoint(truncate)', { simple: true });
-        if (isBusy) throw new Error('Another program is reading the database');
-      }),
+    scrub: () => writer.db.connection().execute(async () => scrub(writer.sqlite)),
     async close() {
       await idle();
       reader.sqlite.close();

@@ -1,7 +1,7 @@
 import type { IncomingMessage } from 'node:http';
 import cors from '@fastify/cors';
-import helmet from '@fastify/helmet';
 import type { FastifyInstance } from 'fastify';
+import helmet from 'helmet';
 import { addressMatcher, isLoopback } from '../addresses';
 import type { Settings } from '../settings';
 import { ApiError } from './errors';
@@ -19,7 +19,8 @@ export function createTransportCheck(settings: Settings): (request: IncomingMess
 
 export async function secureTransport(app: FastifyInstance, settings: Settings): Promise<void> {
   const isEncrypted = Boolean(settings.tls) || settings.trustedProxies.length > 0;
-  await app.register(helmet, {
+  // Made once: Fastify's own plugin for it parses these options again on every call.
+  const setHeaders = helmet({
     strictTransportSecurity: isEncrypted && { includeSubDomains: false },
     crossOriginResourcePolicy: { policy: settings.devOrigin ? 'cross-origin' : 'same-origin' },
     xFrameOptions: { action: 'deny' },
@@ -39,6 +40,10 @@ export async function secureTransport(app: FastifyInstance, settings: Settings):
       },
     },
   });
+
+  app.addHook('onRequest', (request, reply, done) =>
+    setHeaders(request.raw, reply.raw, () => done()),
+  );
 
   const isSecure = createTransportCheck(settings);
   app.addHook('onRequest', (request, _reply, done) => {

@@ -100,7 +100,10 @@ const PLACES = `
   create index locations_by_name on locations ("parentId", "nameKey", "siteId");
 `;
 
-const cases = (bytes: string): string => `
+// The order of a list, then what else a list reads, so that it never needs the table.
+const LIST_COLUMNS = 'status, priority, "createdAt", id, "updatedAt", "plannedDate"';
+
+const CASES = `
   create table cases (
     id text primary key,
     "orgId" text not null references organizations,
@@ -123,12 +126,12 @@ const cases = (bytes: string): string => `
     "completionNote" text
   );
   create index cases_by_age on cases ("orgId", "createdAt", id);
-  create index cases_by_organization on cases ("orgId", status, priority, "createdAt", id);
-  create index cases_by_site on cases ("siteId", status, priority, "createdAt", id);
-  create index cases_by_reporter on cases ("reporterId", status, priority, "createdAt", id);
-  create index cases_by_assignee on cases ("assigneeId", status, priority, "createdAt", id)
+  create index cases_by_organization on cases ("orgId", ${LIST_COLUMNS}, "assigneeId");
+  create index cases_by_site on cases ("siteId", ${LIST_COLUMNS}, "assigneeId");
+  create index cases_by_reporter on cases ("reporterId", ${LIST_COLUMNS}, "assigneeId", "siteId");
+  create index cases_by_assignee on cases ("assigneeId", ${LIST_COLUMNS}, "siteId")
     where "assigneeId" is not null;
-  create index cases_by_day on cases ("orgId", status, "plannedDate")
+  create index cases_by_day on cases ("orgId", "plannedDate")
     where "plannedDate" is not null;
 
   create table events (
@@ -157,13 +160,6 @@ const cases = (bytes: string): string => `
   create index photos_by_case on photos ("caseId", at);
   create index photos_by_uploader on photos ("uploadedBy");
 
-  create table files (
-    id text primary key,
-    "photoId" text not null unique references photos on delete cascade,
-    thumbnail ${bytes} not null,
-    image ${bytes} not null
-  );
-
   create table notifications (
     id text primary key,
     "memberId" text not null,
@@ -173,6 +169,21 @@ const cases = (bytes: string): string => `
     "mailLeaseEnd" text
   );
   create index notifications_by_push on notifications ("pushedAt");
+`;
+
+// SQLite moves the first page's worth of a row about, and can leave copies of it. The padding
+// keeps the images in overflow pages, which never move and are zeroed when the row is deleted.
+const IMAGE_COLUMNS: Record<Engine, string> = {
+  sqlite: 'padding blob default (zeroblob(4096)), thumbnail blob not null, image blob not null',
+  postgres: 'thumbnail bytea not null, image bytea not null',
+};
+
+const filesOf = (engine: Engine): string => `
+  create table files (
+    id text primary key,
+    "photoId" text not null unique references photos on delete cascade,
+    ${IMAGE_COLUMNS[engine]}
+  );
 `;
 
 // Where Socket.IO's adapter puts a message that is too long for NOTIFY.
@@ -185,8 +196,9 @@ const SOCKET_MESSAGES = `
 `;
 
 export async function createFirstTables(db: Db, engine: Engine): Promise<void> {
-  const ofEngine = engine === 'postgres' ? cases('bytea') + SOCKET_MESSAGES : cases('blob');
-  for (const statement of (PEOPLE + PLACES + ofEngine).split(';')) {
+  const parts = [PEOPLE, PLACES, CASES, filesOf(engine)];
+  if (engine === 'postgres') parts.push(SOCKET_MESSAGES);
+  for (const statement of parts.join('').split(';')) {
     if (statement.trim()) await sql.raw(statement).execute(db);
   }
 }
