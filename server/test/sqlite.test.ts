@@ -63,6 +63,7 @@ const DAY_RANGE = { plannedFrom: '2030-03-04', plannedTo: '2030-03-05' };
 test.each([
   ['admin', {}, ['age']],
   ['admin', { status: ['done'], priority: 'low' }, ['organization']],
+  ['admin', { status: ['open', 'accepted', 'planned', 'on_hold', 'done'] }, ['organization']],
   ['admin', { site: 'a', unscheduled: true }, ['site']],
   ['admin', { assignee: 'other', site: 'a' }, ['assignee']],
   ['admin', DAY_RANGE, ['organization']],
@@ -71,7 +72,7 @@ test.each([
   ['janitor', {}, ['site', 'assignee', 'reporter']],
   ['janitor', { ...DAY_RANGE, assignee: 'me', isByDay: true }, ['day']],
   ['reporter', { assignee: 'other', site: 'a' }, ['reporter']],
-])("a %s's list with %o is read from the indexes by %o", async (role, filter, indexes) => {
+])("the %s's list with %o is read from the indexes by %o", async (role, filter, indexes) => {
   const { read } = (await givenDatabase()).database;
   const person = { id: 'me', orgId: 'ours', role, siteIds: ['a', 'b'], active: true };
   const { sql, parameters } = compilePageQuery(read, person, { limit: 50, ...filter });
@@ -82,4 +83,6 @@ test.each([
     ({ detail }) => /^SEARCH cases .*cases_by_(\w+)/.exec(detail)?.[1] ?? [],
   );
   expect(used).toEqual(indexes);
+  for (const { detail } of rows)
+    expect(detail).toMatch(/^(?!SEARCH)|cases_by_(age|day)|status=\? AND priority=\?/);
 });

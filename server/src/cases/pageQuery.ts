@@ -90,7 +90,10 @@ function selectPart(
   let select = db.selectFrom('cases').select(['id', 'createdAt', 'updatedAt']);
   // Anyone else's parts are bound to their own id or their own sites.
   if (person.role === 'admin' || isByDay) select = select.where(column('orgId'), '=', person.orgId);
-  if (!isWholeHistory) {
+  if (isWholeHistory) {
+    // Asks for the index `cases_by_age`.
+    select = select.where('version', '>', sql.lit(0));
+  } else {
     select = select
       .where(column('status'), 'in', statuses)
       .where(column('priority'), 'in', priority ? [priority] : PRIORITIES);

@@ -125,7 +125,6 @@ const CASES = `
     "holdReason" text,
     "completionNote" text
   );
-  create index cases_by_age on cases ("orgId", "createdAt", id);
   create index cases_by_organization on cases ("orgId", ${LIST_COLUMNS}, "assigneeId");
   create index cases_by_site on cases ("siteId", ${LIST_COLUMNS}, "assigneeId");
   create index cases_by_reporter on cases ("reporterId", ${LIST_COLUMNS}, "assigneeId", "siteId");
@@ -171,6 +170,13 @@ const CASES = `
   create index notifications_by_push on notifications ("pushedAt");
 `;
 
+// The condition is always true, and keeps SQLite from this index unless a query repeats it.
+// Else it would look for a few open cases by walking the whole history.
+const casesByAge = (engine: Engine): string => `
+  create index cases_by_age on cases ("orgId", "createdAt", id)
+    ${engine === 'sqlite' ? 'where version > 0' : ''};
+`;
+
 // SQLite moves the first page's worth of a row about, and can leave copies of it. The padding
 // keeps the images in overflow pages, which never move and are zeroed when the row is deleted.
 const IMAGE_COLUMNS: Record<Engine, string> = {
@@ -196,7 +202,7 @@ const SOCKET_MESSAGES = `
 `;
 
 export async function createFirstTables(db: Db, engine: Engine): Promise<void> {
-  const parts = [PEOPLE, PLACES, CASES, filesOf(engine)];
+  const parts = [PEOPLE, PLACES, CASES, casesByAge(engine), filesOf(engine)];
   if (engine === 'postgres') parts.push(SOCKET_MESSAGES);
   for (const statement of parts.join('').split(';')) {
     if (statement.trim()) await sql.raw(statement).execute(db);
