@@ -15,6 +15,9 @@ export interface FieldProps extends TextInputProps {
   ref?: Ref<TextInput>;
 }
 
+// In a browser Tailwind's own placeholder colour, which is too pale, outranks `placeholderTextColor`.
+const MUTED_HINT = 'web:placeholder:text-muted web:placeholder-shown:text-muted';
+const SOFT_HINT = 'web:placeholder:text-soft web:placeholder-shown:text-soft';
 const INPUT = 'min-h-12 rounded-card py-3 font-regular text-body text-ink web:outline-primary';
 
 export function Field({ label, error, limit, className = '', ...input }: FieldProps): ReactNode {
@@ -38,7 +41,7 @@ export function Field({ label, error, limit, className = '', ...input }: FieldPr
         maxFontSizeMultiplier={2}
         placeholderTextColor={palette.muted}
         textAlignVertical={input.multiline ? 'top' : 'center'}
-        className={`${INPUT} border bg-page px-3 ${error ? 'border-red' : 'border-line'} ${input.multiline ? 'max-h-40 min-h-20' : ''} ${className}`}
+        className={`${INPUT} ${MUTED_HINT} border bg-page px-3 ${error ? 'border-red' : 'border-line'} ${input.multiline ? 'max-h-40 min-h-20' : ''} ${className}`}
         {...input}
       />
       <ErrorText>{error}</ErrorText>
@@ -62,7 +65,7 @@ export function SearchField({
         autoCorrect={false}
         enterKeyHint="search"
         clearButtonMode="while-editing"
-        className={`${INPUT} bg-quiet pl-11 pr-3`}
+        className={`${INPUT} ${SOFT_HINT} bg-quiet pl-11 pr-3`}
         {...input}
       />
       <View className="pointer-events-none absolute left-3">
