@@ -41,7 +41,7 @@ export function CardFeed<Item>({
         onRefresh={() => void pull.run(account.refresh)}
         onEndReached={loadMore}
         contentContainerClassName="grow gap-3 px-5 pb-4 pt-2"
-        ListEmptyComponent={<>{isLoading ? <Spinner /> : empty}</>}
+        ListEmptyComponent={<>{isLoading ? <Spinner /> : !failure && empty}</>}
         ListFooterComponent={hasMore && !failure ? <Spinner /> : null}
       />
     </>

@@ -5,7 +5,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Pencil from 'lucide-react-native/icons/pencil';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useCallback, useMemo, useState, type ReactNode } from 'react';
+import { useCallback, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { CardList } from '@/components/management/CardList';
 import { NameSheet } from '@/components/management/NameSheet';
@@ -18,11 +18,11 @@ import { Heading, Text } from '@/components/ui/Text';
 import { useMembership } from '@/contexts/MemberContext';
 import { useToast } from '@/contexts/ToastContext';
 import { useWording } from '@/contexts/WordingContext';
-import { wholeTreeOf } from '@/services/management/outline';
-import { saveLocation, saveSite } from '@/services/management/sites';
+import { saveSite } from '@/services/management/sites';
 import type { SiteTree } from '@/services/sites/siteTrees';
 import { AddManySheet } from './AddManySheet';
 import { NodeRow } from './NodeRow';
+import { useEditedTree } from './useEditedTree';
 import { useOutline } from './useOutline';
 
 type Editing =
@@ -41,11 +41,11 @@ export function TreeEditor({ site, tree, notice }: TreeEditorProps): ReactNode {
   const { t, describeFailure } = useWording();
   const { workspace } = useMembership();
   const showToast = useToast();
-  const whole = useMemo(() => wholeTreeOf(tree), [tree]);
+  const { whole, save } = useEditedTree(site.id, tree);
   const outline = useOutline(whole);
   const [editing, setEditing] = useState<Editing | null>(null);
   const close = (): void => setEditing(null);
-  const count = tree.choosable.nodes.length;
+  const count = whole.choosableCount;
   // Also set for a new node, once a reload shows that a reply was lost.
   const edited = editing && 'id' in editing ? whole.byId.get(editing.id)?.location : undefined;
 
@@ -63,7 +63,7 @@ export function TreeEditor({ site, tree, notice }: TreeEditorProps): ReactNode {
   );
 
   const saveNode = (id: string, parentId: string | null, fields: SiteUpdate): Promise<unknown> =>
-    saveLocation(workspace, id, { ...fields, siteId: site.id, parentId, version: edited?.version });
+    save(id, { ...fields, siteId: site.id, parentId, version: edited?.version });
 
   async function addNode(id: string, parent: TreeNode | null, name: string): Promise<void> {
     await saveNode(id, parent?.location.id ?? null, { name });
@@ -189,7 +189,7 @@ export function TreeEditor({ site, tree, notice }: TreeEditorProps): ReactNode {
       <AddManySheet
         isOpen={editing?.kind === 'many'}
         siteId={site.id}
-        existing={tree.locations}
+        existing={whole.locations}
         onClose={close}
       />
     </Screen>

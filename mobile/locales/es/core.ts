@@ -84,7 +84,7 @@ export const core: CoreTranslation = {
   },
   priority: { low: 'Baja', normal: 'Normal', urgent: 'Urgente' },
   signIn: {
-    tagline: 'Avisa de lo que está roto y síguelo hasta que se arregle.',
+    tagline: 'Avisa de lo que está roto. Sigue su arreglo.',
     email: 'Correo electrónico',
     sendCode: 'Enviar código',
     sentTo: 'Escribe el código de 6 dígitos para {{email}}',

@@ -84,7 +84,7 @@ export const core: CoreTranslation = {
   },
   priority: { low: 'Låg', normal: 'Normal', urgent: 'Akut' },
   signIn: {
-    tagline: 'Anmäl det som är trasigt och följ det tills det är lagat.',
+    tagline: 'Anmäl det som är trasigt. Få det lagat.',
     email: 'E-post',
     sendCode: 'Skicka kod',
     sentTo: 'Ange den sexsiffriga koden för {{email}}',

@@ -1,6 +1,8 @@
 import type { SerializedError } from '@reduxjs/toolkit';
 import { Failure, failureCodeOf, type FailureCode } from '../api/failure';
 
+type Reload = () => Promise<unknown> | void;
+
 export function failureOfQuery(
   error: FailureCode | SerializedError | undefined,
 ): FailureCode | null {
@@ -8,20 +10,24 @@ export function failureOfQuery(
   return typeof error === 'string' ? error : 'internal';
 }
 
-/** Reloads after a refusal too, so that the next try starts from what the server has now. */
+// A failed reload must not pass for a failed save. The screen tells of it by itself.
+const attempt = (reload: Reload): Promise<unknown> =>
+  Promise.resolve(reload()).catch(() => undefined);
+
+/** So that the next try starts from what the server has now. */
+export function reloadIfRefused<Result>(save: Promise<Result>, reload: Reload): Promise<Result> {
+  return save.catch(async (error: unknown) => {
+    const code = failureCodeOf(error);
+    if (code !== 'network') await attempt(reload);
+    throw code === 'version_conflict' ? new Failure('record_changed') : error;
+  });
+}
+
 export async function saveAndReload<Result>(
   save: Promise<Result>,
-  reload: () => Promise<unknown> | void,
+  reload: Reload,
 ): Promise<Result> {
-  // A failed reload must not pass for a failed save. The screen tells of it by itself.
-  const tryReload = (): Promise<unknown> => Promise.resolve(reload()).catch(() => undefined);
-  try {
-    const result = await save;
-    await tryReload();
-    return result;
-  } catch (error) {
-    const code = failureCodeOf(error);
-    if (code !== 'network') await tryReload();
-    throw code === 'version_conflict' ? new Failure('record_changed') : error;
-  }
+  const result = await reloadIfRefused(save, reload);
+  await attempt(reload);
+  return result;
 }

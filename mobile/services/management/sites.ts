@@ -1,6 +1,6 @@
-import type { LocationUpdate, SiteUpdate } from '@janitorial/domain';
+import type { Location, LocationUpdate, SiteUpdate } from '@janitorial/domain';
 import type { Workspace } from '../workspace';
-import { saveAndReload } from './failures';
+import { reloadIfRefused, saveAndReload } from './failures';
 
 export function saveSite(
   { api, directory }: Workspace,
@@ -14,8 +14,8 @@ export function saveLocation(
   { api, trees }: Workspace,
   id: string,
   update: LocationUpdate,
-): Promise<unknown> {
-  return saveAndReload(api.saveLocation(id, update), () => trees.refresh(update.siteId));
+): Promise<Location> {
+  return reloadIfRefused(api.saveLocation(id, update), () => trees.refresh(update.siteId));
 }
 
 export function importLocations(
