@@ -1,4 +1,5 @@
 import type { CaseFilter } from '@janitorial/domain';
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useMemo } from 'react';
 import { useIsOnline } from '@/contexts/AccountContext';
 import { useMemberState, useMembership } from '@/contexts/MemberContext';
@@ -25,7 +26,12 @@ export function useCaseList(wanted: CaseFilter): CaseList {
   const filter = useMemo(() => JSON.parse(key) as CaseFilter, [key]);
   useEffect(() => workspace.lists.watch(filter), [workspace, filter]);
 
-  const cases = useMemberState((state) => selectListedCases(state, member));
+  // A list behind another screen is not drawn again until it is back in view.
+  const isInView = useIsFocused();
+  const cases = useMemberState(
+    (state) => selectListedCases(state, member),
+    (shown, next) => shown === next || !isInView,
+  );
   const { loaded, isLoading, failure } = useMemberState(
     (state) => state.cases.lists[key] ?? UNLOADED_LIST,
   );

@@ -28,7 +28,11 @@ export interface PlaceChoice extends SiteTreeState {
 export function usePlaceChoice({ siteId, locationId }: WantedPlace): PlaceChoice {
   const { member } = useMembership();
   const allSites = useMemberState((state) => state.directory.sites);
-  const places = useMemberState((state) => selectRecentPlaces(state, member));
+  // Once there are recents they stay as they are, so that no chip moves under the finger.
+  const places = useMemberState(
+    (state) => selectRecentPlaces(state, member),
+    (shown, next) => shown.length > 0 || next.length === 0,
+  );
   const sites = useMemo(
     () => allSites?.filter(({ id, archived }) => !archived && belongsToSite(member, id)) ?? null,
     [allSites, member],

@@ -1,10 +1,11 @@
 import { dayOf, startOfDay } from '@janitorial/domain';
-import DateTimePicker from '@react-native-community/datetimepicker';
+import DateTimePicker, { type DateTimePickerEvent } from '@react-native-community/datetimepicker';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { useState, type ReactNode } from 'react';
 import { Platform, View } from 'react-native';
 import { Chip } from '@/components/ui/Chip';
 import { useWording } from '@/contexts/WordingContext';
+import { useStableCallback } from '@/hooks/useStableCallback';
 
 export interface DayInputProps {
   label: string;
@@ -18,6 +19,11 @@ export interface DayInputProps {
 export function DayInput({ label, day, isChosen, onChange }: DayInputProps): ReactNode {
   const { language, formatDay } = useWording();
   const [isOpen, setIsOpen] = useState(false);
+  // Android's calendar jumps back to `value` whenever it is given a new handler.
+  const onPicked = useStableCallback(({ type }: DateTimePickerEvent, date?: Date) => {
+    setIsOpen(false);
+    if (type === 'set' && date) onChange(dayOf(date));
+  });
   return (
     <>
       <Chip
@@ -34,10 +40,7 @@ export function DayInput({ label, day, isChosen, onChange }: DayInputProps): Rea
             display={Platform.OS === 'ios' ? 'inline' : 'default'}
             locale={language}
             value={startOfDay(day ?? dayOf(new Date()))}
-            onChange={({ type }, date) => {
-              setIsOpen(false);
-              if (type === 'set' && date) onChange(dayOf(date));
-            }}
+            onChange={onPicked}
           />
         </View>
       )}

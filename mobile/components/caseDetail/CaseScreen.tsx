@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import SearchX from 'lucide-react-native/icons/search-x';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { useDeferredValue, useEffect, useRef, useState, type ReactNode } from 'react';
 import { ActionBar } from '@/components/actions/ActionBar';
 import { Card } from '@/components/ui/Card';
 import { EmptyState, Spinner } from '@/components/ui/EmptyState';
@@ -49,6 +49,8 @@ function CaseBody({ id }: { id: string }): ReactNode {
   const { view, fetch } = openCase;
   const scroller = useRef<ScrollerHandle>(null);
   const [hasWaited, setHasWaited] = useState(false);
+  // The top of the case is drawn first, and the rest right after it.
+  const isTopDrawn = useDeferredValue(true, false);
 
   useEffect(() => {
     if (fetch !== 'pending') return;
@@ -67,20 +69,22 @@ function CaseBody({ id }: { id: string }): ReactNode {
       <Scroller ref={scroller} className="flex-1">
         <UploadNotice view={view} />
         <Overview view={view} now={now} />
-        <Card title={t('detail.timeline')}>
-          {!view.isWhole &&
-            (fetch === 'pending' ? (
-              <Spinner />
-            ) : (
-              <Text size="secondary" tone="muted">
-                {t('detail.notLoaded')}
-              </Text>
-            ))}
-          <Timeline events={view.events} now={now} />
-          <CommentBox view={view} />
-        </Card>
+        {isTopDrawn && (
+          <Card title={t('detail.timeline')}>
+            {!view.isWhole &&
+              (fetch === 'pending' ? (
+                <Spinner />
+              ) : (
+                <Text size="secondary" tone="muted">
+                  {t('detail.notLoaded')}
+                </Text>
+              ))}
+            <Timeline events={view.events} now={now} />
+            <CommentBox view={view} />
+          </Card>
+        )}
       </Scroller>
-      {(fetch !== 'pending' || hasWaited) && <ActionBar view={view} now={now} />}
+      {isTopDrawn && (fetch !== 'pending' || hasWaited) && <ActionBar view={view} now={now} />}
     </>
   );
 }

@@ -1,7 +1,7 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import User from 'lucide-react-native/icons/user';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { PriorityMark, StatusBadge } from '@/components/cases/CaseBadges';
 import { Gallery } from '@/components/photos/Gallery';
@@ -27,7 +27,13 @@ function Detail({ icon, label, value }: { icon: Glyph; label: string; value: str
   );
 }
 
-export function Overview({ view, now }: { view: CaseView; now: Date }): ReactNode {
+export const Overview = memo(function Overview({
+  view,
+  now,
+}: {
+  view: CaseView;
+  now: Date;
+}): ReactNode {
   const wording = useWording();
   const { t, formatDay, formatMinutes, formatName } = wording;
   const { member } = useMembership();
@@ -77,4 +83,4 @@ export function Overview({ view, now }: { view: CaseView; now: Date }): ReactNod
       )}
     </>
   );
-}
+});

@@ -2,8 +2,16 @@ import type { TreeNode } from '@janitorial/domain';
 import CircleDot from 'lucide-react-native/icons/circle-dot';
 import Clock from 'lucide-react-native/icons/clock';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useCallback, useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
-import { FlatList, View } from 'react-native';
+import {
+  useCallback,
+  useDeferredValue,
+  useEffect,
+  useMemo,
+  useRef,
+  useState,
+  type ReactNode,
+} from 'react';
+import { FlatList, View, type ListRenderItem } from 'react-native';
 import { GroupTitle } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { SearchField } from '@/components/ui/Field';
@@ -16,6 +24,11 @@ import { Breadcrumb } from './Breadcrumb';
 import { LocationRow } from './LocationRow';
 
 const MATCHES_SHOWN = 50;
+// As many as fit above a keyboard.
+const MATCHES_DRAWN_FIRST = 5;
+
+// By place, so that a keystroke changes the rows' text and does not build them anew.
+const keyOf = (_: TreeNode, index: number): string => String(index);
 
 interface LocationSheetProps {
   siteName: string;
@@ -36,6 +49,7 @@ export function LocationSheet({
 }: LocationSheetProps): ReactNode {
   const { t } = useWording();
   const list = useRef<FlatList<TreeNode>>(null);
+  const offset = useRef(0);
   const [query, setQuery] = useState('');
   const [branchId, setBranchId] = useState<string | null>(null);
   const branch = (branchId && tree.choosable.byId.get(branchId)) || null;
@@ -45,7 +59,28 @@ export function LocationSheet({
     [tree, query],
   );
 
-  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [query, branchId]);
+  // The best matches are drawn with the keystroke, and the rest right after it.
+  const settledMatches = useDeferredValue(matches);
+  const shownMatches = matches && [
+    ...matches.slice(0, MATCHES_DRAWN_FIRST),
+    ...(settledMatches?.slice(MATCHES_DRAWN_FIRST, matches.length) ?? []),
+  ];
+  const onOpen = matches ? undefined : open;
+  const renderRow = useCallback<ListRenderItem<TreeNode>>(
+    ({ item }) => (
+      <LocationRow
+        node={item}
+        isChosen={item.location.id === chosenId}
+        onChoose={onChoose}
+        onOpen={onOpen}
+      />
+    ),
+    [chosenId, onChoose, onOpen],
+  );
+
+  useEffect(() => {
+    if (offset.current > 0) list.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [query, branchId]);
 
   const browsingHeader = (
     <>
@@ -85,18 +120,11 @@ export function LocationSheet({
       </View>
       <FlatList
         ref={list}
-        data={matches ?? branch?.children ?? tree.choosable.roots}
-        // By place, so that a keystroke changes the rows' text and does not build them anew.
-        keyExtractor={(_, index) => String(index)}
-        renderItem={({ item }) => (
-          <LocationRow
-            node={item}
-            isChosen={item.location.id === chosenId}
-            onChoose={onChoose}
-            onOpen={matches ? undefined : open}
-          />
-        )}
-        initialNumToRender={12}
+        data={shownMatches ?? branch?.children ?? tree.choosable.roots}
+        keyExtractor={keyOf}
+        renderItem={renderRow}
+        onScroll={({ nativeEvent }) => (offset.current = nativeEvent.contentOffset.y)}
+        initialNumToRender={10}
         windowSize={3}
         keyboardShouldPersistTaps="handled"
         ListHeaderComponent={matches ? null : browsingHeader}
@@ -108,7 +136,7 @@ export function LocationSheet({
           />
         }
         ListFooterComponent={
-          matches?.length === MATCHES_SHOWN ? (
+          shownMatches?.length === MATCHES_SHOWN ? (
             <Text size="secondary" tone="muted" className="p-4 text-center">
               {t('locations.moreMatches')}
             </Text>

@@ -6,10 +6,9 @@ import type { TextInput, View } from 'react-native';
 import { PRIORITY_ICONS } from '@/components/cases/looks';
 import { PlaceField } from '@/components/locations/PlaceField';
 import { PhotoField } from '@/components/photos/PhotoField';
-import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Field } from '@/components/ui/Field';
-import { FailureNotice, Notice } from '@/components/ui/Notice';
+import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { Scroller, type ScrollerHandle } from '@/components/ui/Scroller';
 import { Tiles } from '@/components/ui/Tiles';
@@ -18,7 +17,6 @@ import { useWording } from '@/contexts/WordingContext';
 import { useDraft } from '@/hooks/useDraft';
 import { usePhotoIntake } from '@/hooks/usePhotoIntake';
 import { usePlaceChoice } from '@/hooks/usePlaceChoice';
-import { useTask } from '@/hooks/useTask';
 import { useValidation } from '@/hooks/useValidation';
 import { REPORT_DRAFT, isBlank, type ReportDraft } from '@/services/drafts/drafts';
 import { tray } from '@/services/push/tray';
@@ -26,6 +24,7 @@ import { inBackground } from '@/services/tasks';
 import { confirmByTouch } from '@/services/touch';
 import { LeaveGuard } from './LeaveGuard';
 import { PhotoPeek } from './PhotoPeek';
+import { SubmitButton } from './SubmitButton';
 
 // A modal that is closing takes the focus back, so the title waits for it to be gone.
 const MODAL_CLOSE_MS = 50;
@@ -55,7 +54,6 @@ export function ReportScreen(): ReactNode {
   const intake = usePhotoIntake(form);
   const validation = useValidation(newCaseSchema, { ...draft, locationId: null, ...choice.place });
   const { errors } = validation;
-  const submission = useTask();
   const isSubmitted = useRef(false);
   const [startsWithCamera] = useState(camera !== undefined);
 
@@ -110,17 +108,7 @@ export function ReportScreen(): ReactNode {
           onPress={() => scroller.current?.reveal(photoCard.current)}
         />
       }
-      footer={
-        <>
-          <FailureNotice failure={submission.failure ?? form.saveFailure} />
-          <Button
-            isMain
-            label={t('report.submit')}
-            isBusy={submission.isBusy}
-            onPress={() => void submission.run(submit)}
-          />
-        </>
-      }
+      footer={<SubmitButton submit={submit} saveFailure={form.saveFailure} />}
     >
       <Scroller ref={scroller}>
         {form.wasRestored && (
