@@ -3,6 +3,7 @@ import { join, resolve } from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress, gzip } from 'node:zlib';
 import { generateSW } from 'workbox-build';
+import { missingTranslations } from '../mobile/locales/completeness';
 import { runExpo } from './expo';
 
 async function writeServiceWorker(outDir: string): Promise<void> {
@@ -40,6 +41,9 @@ async function precompress(outDir: string): Promise<void> {
 }
 
 export async function buildWeb(outDir: string): Promise<void> {
+  const missing = missingTranslations();
+  if (missing.length > 0) throw new Error(`Missing translations:\n${missing.join('\n')}`);
+
   await runExpo(['export', '--platform', 'web', '--output-dir', resolve(outDir)]);
   await rm(join(outDir, 'metadata.json'), { force: true });
   await writeServiceWorker(outDir);
