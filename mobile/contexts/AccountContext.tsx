@@ -1,7 +1,6 @@
-import { createContext, use, useEffect, type ReactNode } from 'react';
+import { createContext, use, type ReactNode } from 'react';
 import { useObservable } from '@/hooks/useObservable';
 import type { Account, AccountState } from '@/services/account/account';
-import { inBackground } from '@/services/tasks';
 
 const AccountContext = createContext<Account | null>(null);
 
@@ -12,7 +11,6 @@ export function AccountProvider({
   account: Account;
   children: ReactNode;
 }): ReactNode {
-  useEffect(() => inBackground(account.start()), [account]);
   return <AccountContext value={account}>{children}</AccountContext>;
 }
 

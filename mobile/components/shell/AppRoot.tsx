@@ -7,7 +7,7 @@ import { AccountProvider, useAccountState } from '@/contexts/AccountContext';
 import { AppearanceProvider, usePalette } from '@/contexts/AppearanceContext';
 import { ToastProvider } from '@/contexts/ToastContext';
 import { WordingProvider } from '@/contexts/WordingContext';
-import { createAccount } from '@/services/account/account';
+import { createAccount, type Account } from '@/services/account/account';
 import { thisDevice } from '@/services/device';
 import { keepAppOnDevice } from '@/services/offlineShell';
 import { inBackground } from '@/services/tasks';
@@ -40,8 +40,16 @@ function RootStack(): ReactNode {
 }
 
 export function AppRoot(): ReactNode {
-  const [account] = useState(() => createAccount(thisDevice));
-  useEffect(() => account.stop, [account]);
+  const [account, setAccount] = useState<Account | null>(null);
+  // Made in an effect, as Fast Refresh runs effects again and a stopped account stays stopped.
+  useEffect(() => {
+    const started = createAccount(thisDevice);
+    inBackground(started.start());
+    setAccount(started);
+    return started.stop;
+  }, []);
+  if (!account) return null;
+
   return (
     <AppearanceProvider>
       <AccountProvider account={account}>
