@@ -27,13 +27,30 @@ export function watchConnection(device: Device): Connection {
   let timesReached = 0;
   let probing: Promise<void> | null = null;
   let cancelProbe = (): void => undefined;
+  const wakeListeners = new Set<() => void>();
+  let rest: { isWakeOwed: boolean; cancel(): void } | null = null;
+
+  // A network that fails some calls flips the status with each one. Waking on every flip
+  // would start more calls, without end.
+  function wake(): void {
+    if (rest) return void (rest.isWakeOwed = true);
+    const cancel = device.clock.after(PROBE_INTERVAL_MS, () => {
+      const isOwed = rest?.isWakeOwed && status.get() === 'online';
+      rest = null;
+      if (isOwed) wake();
+    });
+    rest = { isWakeOwed: false, cancel };
+    [...wakeListeners].forEach((listener) => listener());
+  }
 
   function setStatus(next: ConnectionStatus): void {
     cancelProbe();
     if (stopped.signal.aborted) return;
     if (next === 'online') timesReached++;
     else cancelProbe = device.clock.after(PROBE_INTERVAL_MS, () => inBackground(probe()));
+    const isBack = next === 'online' && status.get() !== 'online';
     status.set(next);
+    if (isBack) wake();
   }
 
   // One failed call is no outage: the server may dislike just that call.
@@ -56,6 +73,9 @@ export function watchConnection(device: Device): Connection {
   const stopHints = device.signals.onNetworkHint((isConnected) => {
     if (isConnected === isHintedOnline) return;
     isHintedOnline = isConnected;
+    // The system's word of a reconnect is acted on at once.
+    rest?.cancel();
+    rest = null;
     setStatus(isConnected ? 'online' : 'offline');
   });
 
@@ -71,10 +91,10 @@ export function watchConnection(device: Device): Connection {
       return status.get() === 'offline';
     },
     onWake(listener) {
-      const stopStatus = status.subscribe(() => status.get() === 'online' && listener());
+      wakeListeners.add(listener);
       const stopForeground = device.signals.onForeground(listener);
       return () => {
-        stopStatus();
+        wakeListeners.delete(listener);
         stopForeground();
       };
     },
@@ -82,6 +102,7 @@ export function watchConnection(device: Device): Connection {
       stopped.abort();
       stopHints();
       cancelProbe();
+      rest?.cancel();
     },
   };
 }

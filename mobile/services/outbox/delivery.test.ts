@@ -237,6 +237,22 @@ describe('the network', () => {
     expect(await world.titles()).toEqual(['Leaking tap']);
   });
 
+  it('sets off no storm of calls when only some get through', async ({ world, anna }) => {
+    const { link } = anna.phone;
+    link.fate = ({ route }) => {
+      if (link.calls.length > 1000) return { lose: 'silently' };
+      return !route.startsWith('GET /cases') && { lose: 'request' };
+    };
+    await anna.report('Leaking tap');
+    await anna.phone.foreground();
+    await world.pass(MINUTE);
+    expect(link.calls.length).toBeLessThan(150);
+
+    link.mend();
+    await world.pass(MINUTE);
+    expect(await world.titles()).toEqual(['Leaking tap']);
+  });
+
   it.for(['foreground', 'cold start'])('gets a new round on a %s', async (way, { world, anna }) => {
     anna.phone.link.spoil(REPORTS, { lose: 'request' }, 5);
     await anna.report('Leaking tap');

@@ -9,6 +9,8 @@ import { FATES, diceOf, type Dice, type Step, type StepKind } from './steps';
 import { checkNothingIsStalled, checkScreen, judge } from './verdict';
 
 const MINUTE = 60_000;
+/** So many calls with no time passing are a loop. */
+const STORM_CALLS = 1_000;
 const WAITS = [1_000, 5_000, 16_000, MINUTE, 10 * MINUTE];
 const SPOILED_ROUTES = [/^POST \/cases/, /events$/, /photos$/, /^(?!POST \/auth\/verify)/];
 
@@ -19,6 +21,7 @@ export class Run {
   private tabs = new Map<Phone, App[]>();
   private members: Person[];
   private isRoomArchived = false;
+  private isStorm = false;
 
   constructor(private world: World) {
     const { anna, maria, omar, head } = world.school;
@@ -74,8 +77,11 @@ export class Run {
       spoilCalls() {
         const spoiled = dice.pick(SPOILED_ROUTES)!;
         let count = 0;
-        phone.link.fate = ({ route }) =>
-          spoiled.test(route) && FATES[fates[count++ % fates.length]!];
+        phone.link.fate = ({ route, at }) => {
+          this.isStorm ||= phone.link.calls.at(-STORM_CALLS)?.at === at;
+          if (this.isStorm) return FATES.silence;
+          return spoiled.test(route) && FATES[fates[count++ % fates.length]!];
+        };
       },
       toggleNetwork() {
         phone.link.isUp = !phone.link.isUp;
@@ -152,6 +158,8 @@ export class Run {
     }
     try {
       for (const step of steps) await this.take(step);
+      await world.settle();
+      if (this.isStorm) throw new Error('A phone called the server without end');
       const shown: OutboxItem[] = [];
       for (const phone of this.tabs.keys()) shown.push(...(await this.recover(phone)));
       return judge(this.journal.deeds, shown, await world.cases(), this.otherIds);
