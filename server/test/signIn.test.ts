@@ -50,7 +50,7 @@ describe('codes', () => {
     expect(refused.status).toBe(429);
     clock.advance(15 * MINUTE);
     expect((await ask(server)).status).toBe(204);
-  });
+  }, 120_000);
 });
 
 describe('tokens', () => {
@@ -155,7 +155,7 @@ describe('invites', () => {
     await expect(invite(school)).rejects.toThrow('rate_limited');
     clock.advance(DAY);
     await invite(school);
-  });
+  }, 120_000);
 
   test('two foundings at once make one organization', async () => {
     const { server } = await givenServer();

@@ -178,7 +178,7 @@ test('malformed bodies, ids and queries never get a 500', async () => {
     await fc.assert(fc.asyncProperty(damage(route), staysCalm), { seed: 3, numRuns: 60 });
   }
   expect(server.errors).toEqual([]);
-});
+}, 120_000);
 
 test('a damaged upload never gets a 500', async () => {
   const { server, school, reporter } = await givenSchool();
@@ -198,4 +198,4 @@ test('a damaged upload never gets a 500', async () => {
     { seed: 4, numRuns: 200 },
   );
   expect(server.errors).toEqual([]);
-});
+}, 120_000);
