@@ -40,6 +40,11 @@ export default defineConfig(
       '@typescript-eslint/no-require-imports': 'off',
     },
   },
+  // Only code that Metro bundles has its settings inlined.
+  {
+    files: ['{e2e,scripts,bench,server,domain}/**', 'mobile/app.config.ts'],
+    rules: { 'expo/no-env-var-destructuring': 'off' },
+  },
   // Playwright reads a fixture's needs from its first parameter's pattern.
   { files: ['e2e/**'], rules: { 'no-empty-pattern': 'off' } },
   { files: ['**/*.{js,mjs}'], languageOptions: { globals: { __dirname: 'readonly' } } },

@@ -1,11 +1,10 @@
 // Draws the app's icons from mobile/assets/mark.svg. Run it after changing the mark.
-import sharp from 'sharp';
+import sharp, { type Sharp } from 'sharp';
 import { PALETTES } from '../mobile/theme/palette';
 
-const mark = (side: number): sharp.Sharp =>
+const mark = (side: number): Sharp =>
   sharp('mobile/assets/mark.svg').resize(side).png({ palette: true });
-const icon = (side: number): sharp.Sharp =>
-  mark(side).flatten({ background: PALETTES.light.action });
+const icon = (side: number): Sharp => mark(side).flatten({ background: PALETTES.light.action });
 
 await mark(1024).toFile('mobile/assets/mark.png');
 await icon(1024).toFile('mobile/assets/icon.png');

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import Bell from 'lucide-react-native/icons/bell';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { useAccount } from '@/contexts/AccountContext';
 import { useMembership } from '@/contexts/MemberContext';
@@ -11,6 +11,7 @@ import { createLocalPushService } from '@/services/push/localPushService';
 import type { OpenedPush } from '@/services/push/pushService';
 import { tray } from '@/services/push/tray';
 import { inBackground } from '@/services/tasks';
+import { useStableCallback } from './useStableCallback';
 
 // `navigate` keeps a case that is already on top from opening twice.
 const openCase = ({ caseId }: OpenedPush): void => router.navigate(`/cases/${caseId}`);
@@ -21,11 +22,11 @@ export function useLiveSession(token: string): void {
   const { workspace } = useMembership();
   const { t } = useWording();
   const showToast = useToast();
-  const channelName = useEffectEvent(() => t('tabs.cases'));
+  const channelName = useStableCallback(() => t('tabs.cases'));
 
   useEffect(() => {
     const { socket, stop } = startLiveUpdates(account, workspace, token);
-    const pushes = createLocalPushService(account.device, socket, tray, () => channelName());
+    const pushes = createLocalPushService(account.device, socket, tray, channelName);
     socket.on('connect', () => inBackground(pushes.register().then(workspace.api.savePushToken)));
     const stopOpening = pushes.onOpen(openCase);
     pushes.onReceive((push) => {
@@ -41,5 +42,5 @@ export function useLiveSession(token: string): void {
       // On a shared phone the next person sees none of it.
       if (account.get().session?.workspace !== workspace) inBackground(tray.clear());
     };
-  }, [account, workspace, token, showToast]);
+  }, [account, workspace, token, showToast, channelName]);
 }

@@ -1,12 +1,13 @@
 import { LIMITS } from '@janitorial/domain';
 import pLimit from 'p-limit';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useMembership } from '@/contexts/MemberContext';
 import { failureCodeOf, type FailureCode } from '@/services/api/failure';
 import type { LocalPhoto } from '@/services/photos/localPhotos';
 import { choosePictures, recoverPictures } from '@/services/photos/library';
 import { prepare, type Picture } from '@/services/photos/picture';
 import { inBackground } from '@/services/tasks';
+import { useStableCallback } from './useStableCallback';
 
 interface PhotoHolder {
   draft: { photos: LocalPhoto[] };
@@ -66,8 +67,8 @@ export function usePhotoIntake({ draft, latest, update }: PhotoHolder): PhotoInt
     setPreparingCount(underWay.size);
   }
 
-  const addRecovered = useEffectEvent(add);
-  useEffect(() => inBackground(recoverPictures().then((pictures) => addRecovered(pictures))), []);
+  const addRecovered = useStableCallback(add);
+  useEffect(() => inBackground(recoverPictures().then(addRecovered)), [addRecovered]);
 
   return {
     photos: draft.photos,

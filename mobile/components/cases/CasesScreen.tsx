@@ -4,7 +4,7 @@ import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Plus from 'lucide-react-native/icons/plus';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useCallback, useState, type ReactNode } from 'react';
+import { useCallback, useState, type ReactElement, type ReactNode } from 'react';
 import { FlatList, Platform, View, type ListRenderItem } from 'react-native';
 import { Button, IconButton } from '@/components/ui/Button';
 import { EmptyState, Spinner } from '@/components/ui/EmptyState';
@@ -38,7 +38,7 @@ export function CasesScreen(): ReactNode {
   );
   const isFiltered = Object.values(chosen).some(Boolean);
 
-  function renderEmpty(): ReactNode {
+  function renderEmpty(): ReactElement | null {
     if (isLoading && (isFiltered || !wasEverLoaded)) return <Spinner />;
     if (isFiltered) {
       const action = {
@@ -111,7 +111,7 @@ export function CasesScreen(): ReactNode {
         onRefresh={refresh}
         onEndReached={loadMore}
         contentContainerClassName="grow gap-3 px-5 pb-4 pt-2"
-        ListEmptyComponent={<>{renderEmpty()}</>}
+        ListEmptyComponent={renderEmpty()}
         ListFooterComponent={hasMore && !failure ? <Spinner /> : null}
       />
     </Screen>
