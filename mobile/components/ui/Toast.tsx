@@ -37,7 +37,7 @@ export function Toast({
     >
       <View
         role="alert"
-        className="w-full max-w-column flex-row items-center rounded-group border border-line bg-card pr-1"
+        className="w-full max-w-column flex-row items-center rounded-group border-2 border-primary bg-card pr-1"
         style={{ boxShadow: '0 4px 16px #00000040' }}
       >
         <Pressable
