@@ -3,6 +3,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
+import { useWhenShown } from '@/components/management/useWhenShown';
 import { Confirmation } from '@/components/ui/Confirmation';
 import { Row } from '@/components/ui/Row';
 import { useAccount, useAccountState } from '@/contexts/AccountContext';
@@ -17,6 +18,8 @@ function DeletionQuestion({ session, onClose }: { session: Session; onClose(): v
   const account = useAccount();
   const showToast = useToast();
   const { run, isBusy, failure } = useTask();
+  // What is erased depends on who else is a member right now.
+  useWhenShown(account.refreshMe);
 
   async function request(): Promise<void> {
     await saveAndReload(session.api.requestDeletion(), account.refreshMe);

@@ -44,7 +44,8 @@ export function TreeEditor({ site, tree, notice }: TreeEditorProps): ReactNode {
   const { whole, save } = useEditedTree(site.id, tree);
   const outline = useOutline(whole);
   const [editing, setEditing] = useState<Editing | null>(null);
-  const close = (): void => setEditing(null);
+  // A slow save must not close a sheet that was opened after its own.
+  const close = (): void => setEditing((current) => (current === editing ? null : current));
   const count = whole.choosableCount;
   // Also set for a new node, once a reload shows that a reply was lost.
   const edited = editing && 'id' in editing ? whole.byId.get(editing.id)?.location : undefined;

@@ -10,6 +10,7 @@ const queries = onlineQueries.enhanceEndpoints({ addTagTypes: TOPICS }).injectEn
       query: () => async (api) =>
         sortNaturally(await api.members(), ({ displayName }) => displayName),
       providesTags: ['members'],
+      keepUnusedDataFor: 0,
     }),
     invites: build.query<Invite[], void>({
       query: () => async (api) =>
@@ -18,10 +19,12 @@ const queries = onlineQueries.enhanceEndpoints({ addTagTypes: TOPICS }).injectEn
           ({ email }) => email,
         ),
       providesTags: ['invites'],
+      keepUnusedDataFor: 0,
     }),
     dayLoads: build.query<DayLoad[], string>({
       query: (day) => (api) => api.dayWorkload(day),
       providesTags: ['workload'],
+      keepUnusedDataFor: 0,
     }),
   }),
 });
