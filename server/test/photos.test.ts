@@ -27,6 +27,10 @@ test('a photo is turned upright, fitted, stripped of metadata, and shown to read
     expect(headers.get('cache-control')).toMatch(/^private/);
     expect(headers.get('vary')).toMatch(/Authorization/);
   }
+  const unstored = await janitor.send('GET', `/photos/${photo.id}`, undefined, {
+    'cache-control': 'no-store',
+  });
+  expect([unstored.status, unstored.headers.get('cache-control')]).toEqual([200, 'no-store']);
   expect((await (await school.join('reporter')).send('GET', `/photos/${photo.id}`)).status).toBe(
     404,
   );

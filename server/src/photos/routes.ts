@@ -50,7 +50,9 @@ export const photoRoutes: Routes = async (api, context) => {
       await requireReadableCase(read, memberOf(request), photo.caseId);
       const rendition = request.query.size ? 'thumbnail' : 'image';
       const bytes = found(await readFile(read, photo.fileId, rendition));
-      reply.header('cache-control', 'private, max-age=604800, immutable');
+      // The app keeps its own copy and asks for none in the browser's cache, which it could not erase.
+      const mayStore = !request.headers['cache-control']?.includes('no-store');
+      if (mayStore) reply.header('cache-control', 'private, max-age=604800, immutable');
       reply.header('vary', 'Authorization');
       return sendBytes(reply, JPEG_TYPE, bytes);
     },
