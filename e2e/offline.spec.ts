@@ -312,3 +312,20 @@ test('the web app is installable, and takes an update without touching the outbo
     await rm(release, { recursive: true });
   }
 });
+
+test('a report whose id turns out to be taken gets a new one, and the screen follows it', async ({
+  school,
+  phoneOf,
+}) => {
+  const teacher = await school.add('reporter', 'teacher');
+  const page = await phoneOf(teacher);
+  await goOffline(page);
+  const takenId = await report(page, { title: 'Second to the id', photos: [await makePhoto()] });
+  await school.report(school.admin, { id: takenId });
+  await page.context().setOffline(false);
+
+  await expect(shown(page, 'Waiting for a janitor to take this on')).toBeVisible();
+  const { items } = await teacher.call('GET', '/cases');
+  expect(items).toMatchObject([{ title: 'Second to the id' }]);
+  await expect(page).toHaveURL(new RegExp(`/cases/${items[0].id}$`));
+});

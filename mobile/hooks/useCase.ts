@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { useCallback, useEffect, useState } from 'react';
 import { useMemberState, useMembership } from '@/contexts/MemberContext';
 import { failureCodeOf, type FailureCode } from '@/services/api/failure';
@@ -17,6 +18,14 @@ export function useCase(id: string): OpenCase {
   // A report that is still queued is not on the server to be fetched.
   const [wasQueued] = useState(() => view?.unsent[0]?.kind === 'report');
   const [fetch, setFetch] = useState<OpenCase['fetch']>(wasQueued ? 'done' : 'pending');
+
+  // If its id turns out to be taken, a queued report moves to a new one.
+  const movedId = useMemberState(
+    ({ outbox }) => outbox.items.find((item) => item.id === id)?.caseId,
+  );
+  useEffect(() => {
+    if (wasQueued && movedId && movedId !== id) router.setParams({ id: movedId });
+  }, [wasQueued, movedId, id]);
 
   const load = useCallback(
     () =>
