@@ -25,7 +25,7 @@ import { LocationRow } from './LocationRow';
 
 const MATCHES_SHOWN = 50;
 // As many as fit above a keyboard.
-const MATCHES_DRAWN_FIRST = 5;
+const ROWS_DRAWN_FIRST = 5;
 
 // By place, so that a keystroke changes the rows' text and does not build them anew.
 const keyOf = (_: TreeNode, index: number): string => String(index);
@@ -62,8 +62,8 @@ export function LocationSheet({
   // The best matches are drawn with the keystroke, and the rest right after it.
   const settledMatches = useDeferredValue(matches);
   const shownMatches = matches && [
-    ...matches.slice(0, MATCHES_DRAWN_FIRST),
-    ...(settledMatches?.slice(MATCHES_DRAWN_FIRST, matches.length) ?? []),
+    ...matches.slice(0, ROWS_DRAWN_FIRST),
+    ...(settledMatches?.slice(ROWS_DRAWN_FIRST, matches.length) ?? []),
   ];
   const onOpen = matches ? undefined : open;
   const renderRow = useCallback<ListRenderItem<TreeNode>>(
@@ -124,7 +124,8 @@ export function LocationSheet({
         keyExtractor={keyOf}
         renderItem={renderRow}
         onScroll={({ nativeEvent }) => (offset.current = nativeEvent.contentOffset.y)}
-        initialNumToRender={10}
+        initialNumToRender={ROWS_DRAWN_FIRST}
+        updateCellsBatchingPeriod={0}
         windowSize={3}
         keyboardShouldPersistTaps="handled"
         ListHeaderComponent={matches ? null : browsingHeader}

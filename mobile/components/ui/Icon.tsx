@@ -1,10 +1,11 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { memo, type ReactNode } from 'react';
-import { View } from 'react-native';
 import { usePalette } from '@/contexts/AppearanceContext';
 import type { ColorName } from '@/theme/palette';
 
 export type Glyph = LucideIcon;
+
+const UNSHRUNK = { flexShrink: 0 };
 
 interface IconProps {
   glyph: Glyph;
@@ -18,9 +19,5 @@ export const Icon = memo(function Icon({
   size = 20,
   tone = 'muted',
 }: IconProps): ReactNode {
-  return (
-    <View aria-hidden>
-      <Shape size={size} color={usePalette()[tone]} />
-    </View>
-  );
+  return <Shape aria-hidden size={size} color={usePalette()[tone]} style={UNSHRUNK} />;
 });
