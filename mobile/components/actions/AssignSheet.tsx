@@ -48,6 +48,7 @@ export function AssignSheet({ subject, preset, onAct, onClose }: AssignSheetProp
       form={form}
       onClose={onClose}
     >
+      <Text size="secondary" tone="muted">{`${subject.title} · ${subject.locationPath}`}</Text>
       {eligible.length > PEOPLE_SHOWN && (
         <SearchField label={t('schedule.searchPeople')} value={query} onChangeText={setQuery} />
       )}

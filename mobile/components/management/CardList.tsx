@@ -40,7 +40,7 @@ export function CardList<Item>({
       keyboardShouldPersistTaps="handled"
       contentContainerClassName="grow px-5 pb-4"
       ListHeaderComponent={<View className="gap-2 pb-2 pt-1">{header}</View>}
-      ListEmptyComponent={<>{empty}</>}
+      ListEmptyComponent={<View className="grow">{empty}</View>}
       ListFooterComponent={<>{footer}</>}
     />
   );

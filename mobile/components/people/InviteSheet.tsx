@@ -1,6 +1,6 @@
 import { newInviteSchema } from '@janitorial/domain';
 import { useState, type ReactNode } from 'react';
-import { Field } from '@/components/ui/Field';
+import { EMAIL_INPUT, Field } from '@/components/ui/Field';
 import { FormSheet } from '@/components/ui/FormSheet';
 import { useMemberState, useMembership } from '@/contexts/MemberContext';
 import { useWording } from '@/contexts/WordingContext';
@@ -49,15 +49,13 @@ export function InviteSheet({ isOpen, onSent, onClose }: InviteSheetProps): Reac
       onClose={onClose}
     >
       <Field
+        {...EMAIL_INPUT}
         autoFocus
         label={t('signIn.email')}
         value={email}
         onChangeText={setEmail}
         error={errors.email}
-        inputMode="email"
         autoComplete="off"
-        autoCapitalize="none"
-        autoCorrect={false}
       />
       <AccessFields
         access={access}

@@ -41,7 +41,9 @@ export function CardFeed<Item>({
         onRefresh={() => void pull.run(account.refresh)}
         onEndReached={loadMore}
         contentContainerClassName="grow gap-3 px-5 pb-4 pt-2"
-        ListEmptyComponent={<>{isLoading ? <Spinner /> : !failure && empty}</>}
+        ListEmptyComponent={
+          <View className="grow">{isLoading ? <Spinner /> : !failure && empty}</View>
+        }
         ListFooterComponent={hasMore && !failure ? <Spinner /> : null}
       />
     </>

@@ -5,7 +5,7 @@ import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { Field } from '@/components/ui/Field';
+import { EMAIL_INPUT, Field } from '@/components/ui/Field';
 import { FailureNotice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { Scroller } from '@/components/ui/Scroller';
@@ -59,14 +59,12 @@ export function SignInScreen(): ReactNode {
             <Card>
               {hasExpired && <FailureNotice failure="unauthenticated" />}
               <Field
+                {...EMAIL_INPUT}
                 label={t('signIn.email')}
                 value={email}
                 onChangeText={setEmail}
                 error={errors.email}
-                inputMode="email"
                 autoComplete="email"
-                autoCapitalize="none"
-                autoCorrect={false}
                 enterKeyHint="send"
                 onSubmitEditing={sendCode}
               />

@@ -18,6 +18,12 @@ export interface FieldProps extends TextInputProps {
 // In a browser Tailwind's own placeholder colour, which is too pale, outranks `placeholderTextColor`.
 const MUTED_HINT = 'web:placeholder:text-muted web:placeholder-shown:text-muted';
 const SOFT_HINT = 'web:placeholder:text-soft web:placeholder-shown:text-soft';
+export const EMAIL_INPUT = {
+  inputMode: 'email',
+  autoCapitalize: 'none',
+  autoCorrect: false,
+} as const;
+
 const INPUT = 'min-h-12 rounded-card py-3 font-regular text-body text-ink web:outline-primary';
 
 export function Field({ label, error, limit, className = '', ...input }: FieldProps): ReactNode {
