@@ -39,14 +39,13 @@ interface LocationSheetProps {
   onClose(): void;
 }
 
-export function LocationSheet({
+function Browser({
   siteName,
   tree,
   recents,
   chosenId,
   onChoose,
-  onClose,
-}: LocationSheetProps): ReactNode {
+}: Omit<LocationSheetProps, 'onClose'>): ReactNode {
   const { t } = useWording();
   const list = useRef<FlatList<TreeNode>>(null);
   const offset = useRef(0);
@@ -114,7 +113,7 @@ export function LocationSheet({
   );
 
   return (
-    <Sheet isTall title={t('locations.title')} onClose={onClose}>
+    <>
       <View className="px-4 pb-2">
         <SearchField label={t('locations.search')} value={query} onChangeText={setQuery} />
       </View>
@@ -144,6 +143,15 @@ export function LocationSheet({
           ) : null
         }
       />
+    </>
+  );
+}
+
+export function LocationSheet({ onClose, ...browser }: LocationSheetProps): ReactNode {
+  const { t } = useWording();
+  return (
+    <Sheet isTall title={t('locations.title')} onClose={onClose}>
+      <Browser {...browser} />
     </Sheet>
   );
 }

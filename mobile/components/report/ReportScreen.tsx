@@ -108,7 +108,13 @@ export function ReportScreen(): ReactNode {
           onPress={() => scroller.current?.reveal(photoCard.current)}
         />
       }
-      footer={<SubmitButton submit={submit} saveFailure={form.saveFailure} />}
+      footer={
+        <SubmitButton
+          submit={submit}
+          isPreparingPhoto={intake.preparingCount > 0}
+          saveFailure={form.saveFailure}
+        />
+      }
     >
       <Scroller ref={scroller}>
         {form.wasRestored && (
