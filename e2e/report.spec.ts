@@ -214,6 +214,17 @@ test('an empty tree says so, and leads an administrator to Site Detail', async (
   await expect(page).toHaveURL(new RegExp(`/sites/${school.site.id}$`));
 });
 
+test('a room added while the app is open can be chosen at once', async ({ school, phoneOf }) => {
+  const page = await phoneOf(await school.add('reporter', 'teacher'));
+  await report(page, { title: 'An earlier fault' });
+  await button(page, 'Back').click();
+  await school.admin.call('POST', `/sites/${school.site.id}/locations/import`, {
+    paths: [['Greenhouse']],
+  });
+  await report(page, { title: 'Broken pane', place: 'greenhouse' });
+  await expect(shown(page, 'Greenhouse')).toBeVisible();
+});
+
 test('the draft comes back with its photo after a kill, and leaving asks what to do with it', async ({
   server,
   school,

@@ -1,10 +1,11 @@
 import { belongsToSite, joinPath, pathOf, type Site, type TreeNode } from '@janitorial/domain';
-import { useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 import { useMemberState, useMembership } from '@/contexts/MemberContext';
 import { selectRecentPlaces } from '@/services/cases/selectors';
 import type { PlaceNames } from '@/services/outbox/items';
 import type { SiteTreeState } from '@/services/sites/siteTrees';
 import type { Place } from '@/services/store/placesSlice';
+import { inBackground } from '@/services/tasks';
 import { useSiteTree } from './useSiteTree';
 
 const RECENTS_SHOWN = 3;
@@ -26,7 +27,9 @@ export interface PlaceChoice extends SiteTreeState {
 
 /** Resolves a form's site and location against what is on the device now. */
 export function usePlaceChoice({ siteId, locationId }: WantedPlace): PlaceChoice {
-  const { member } = useMembership();
+  const { member, workspace } = useMembership();
+  // Places may have been added or archived since the app last looked.
+  useEffect(() => inBackground(workspace.directory.refreshSites()), [workspace]);
   const allSites = useMemberState((state) => state.directory.sites);
   // Once there are recents they stay as they are, so that no chip moves under the finger.
   const places = useMemberState(

@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { PlaceField } from '@/components/locations/PlaceField';
 import { FormSheet } from '@/components/ui/FormSheet';
 import { useMembership } from '@/contexts/MemberContext';
@@ -6,12 +6,11 @@ import { useWording } from '@/contexts/WordingContext';
 import { usePlaceChoice, type WantedPlace } from '@/hooks/usePlaceChoice';
 import { useTask } from '@/hooks/useTask';
 import type { ReportItem } from '@/services/outbox/items';
-import { inBackground } from '@/services/tasks';
 
 /** Gives a refused report another location. Its text and photos stay as they are. */
 export function RelocateSheet({ item, onClose }: { item: ReportItem; onClose(): void }): ReactNode {
   const { t } = useWording();
-  const { outbox, directory } = useMembership().workspace;
+  const { outbox } = useMembership().workspace;
   const [wanted, setWanted] = useState<WantedPlace>({
     siteId: item.payload.siteId,
     locationId: null,
@@ -19,9 +18,6 @@ export function RelocateSheet({ item, onClose }: { item: ReportItem; onClose(): 
   const [isMissed, setIsMissed] = useState(false);
   const choice = usePlaceChoice(wanted);
   const task = useTask();
-
-  // The tree on the device still offers the place that was refused.
-  useEffect(() => inBackground(directory.refreshSites()), [directory]);
 
   async function send(): Promise<void> {
     if (!choice.place) return setIsMissed(true);
