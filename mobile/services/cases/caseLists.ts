@@ -11,7 +11,7 @@ export interface CaseLists {
   loadMore(filter: CaseFilter): Promise<void>;
   /** Fetches again as much of each watched list as was paged in. */
   reloadWatched(): Promise<unknown>;
-  /** Fetches into the cache without showing a list. */
+  /** Fetches into the cache without showing a list. A watched one is left to `reloadWatched`. */
   prefetch(filter: CaseFilter, count: number): Promise<unknown>;
 }
 
@@ -26,6 +26,8 @@ const NOTHING: Loaded = { count: 0, last: null, nextCursor: null };
 export function createCaseLists({ api, store }: MemberContext, cache: CaseCache): CaseLists {
   const watchers = new Set<{ filter: CaseFilter }>();
   const latestLoads = new Map<string, symbol>();
+  const isWatched = (key: string): boolean =>
+    [...watchers].some(({ filter }) => listKeyOf(filter) === key);
   const progressOf = (filter: CaseFilter): ListProgress | undefined =>
     store.getState().cases.lists[listKeyOf(filter)];
 
@@ -80,7 +82,7 @@ export function createCaseLists({ api, store }: MemberContext, cache: CaseCache)
       inBackground(reload(filter));
       return () => {
         watchers.delete(watcher);
-        if ([...watchers].some((other) => listKeyOf(other.filter) === key)) return;
+        if (isWatched(key)) return;
         latestLoads.delete(key);
         store.dispatch(listForgotten(key));
       };
@@ -91,6 +93,7 @@ export function createCaseLists({ api, store }: MemberContext, cache: CaseCache)
         await show(filter, loaded, loaded.count + LIMITS.pageSize.default);
     },
     reloadWatched: () => Promise.all([...watchers].map(({ filter }) => reload(filter))),
-    prefetch: (filter, count) => fetchPages(filter, NOTHING, count),
+    prefetch: async (filter, count) =>
+      isWatched(listKeyOf(filter)) || fetchPages(filter, NOTHING, count),
   };
 }
