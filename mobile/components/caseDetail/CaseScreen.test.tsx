@@ -37,6 +37,7 @@ test('a janitor accepts a case, plans it with the calendar, and completes it wit
   await type('Note', 'Fixed tap');
   await tap('Take photo');
   await tap('Shutter');
+  await screen.findByRole('button', { name: 'Photo 1' });
   await tap('Complete');
 
   await screen.findByText('You fixed this');
