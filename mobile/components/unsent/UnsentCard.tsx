@@ -2,7 +2,7 @@ import { availableActions } from '@janitorial/domain';
 import { router } from 'expo-router';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
-import { useState, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Gallery } from '@/components/photos/Gallery';
 import { Button, type ButtonProps } from '@/components/ui/Button';
@@ -61,7 +61,7 @@ interface UnsentCardProps {
 }
 
 /** One outbox item: what it holds, why it waits, and what can be done about it. */
-export function UnsentCard({ item, isInCase }: UnsentCardProps): ReactNode {
+export const UnsentCard = memo(function UnsentCard({ item, isInCase }: UnsentCardProps): ReactNode {
   const { t } = useWording();
   const { member, workspace } = useMembership();
   const view = useMemberState((state) => selectCaseView(state, member, item.caseId));
@@ -131,4 +131,4 @@ export function UnsentCard({ item, isInCase }: UnsentCardProps): ReactNode {
       )}
     </Card>
   );
-}
+});

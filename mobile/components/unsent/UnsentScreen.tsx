@@ -1,5 +1,5 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import type { ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 import { FlatList } from 'react-native';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
@@ -10,7 +10,8 @@ import { UnsentCard } from './UnsentCard';
 
 export function UnsentScreen(): ReactNode {
   const { t } = useWording();
-  const items = useMemberState((state) => state.outbox.items);
+  // While a long queue drains, sending comes before drawing each step of it.
+  const items = useDeferredValue(useMemberState((state) => state.outbox.items));
   return (
     <Screen hasBack title={t('unsent.title')}>
       <FlatList
@@ -18,6 +19,7 @@ export function UnsentScreen(): ReactNode {
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => <UnsentCard item={item} />}
         initialNumToRender={4}
+        windowSize={3}
         keyboardShouldPersistTaps="handled"
         contentContainerClassName="grow gap-3 px-5 pb-4"
         ListHeaderComponent={
