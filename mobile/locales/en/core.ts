@@ -9,7 +9,6 @@ export const core = {
     discard: 'Discard',
     loading: 'Loading',
     optional: 'Optional',
-    search: 'Search',
     formerMember: 'Former member',
     pageMissing: 'This page does not exist',
     goToCases: 'Go to Cases',

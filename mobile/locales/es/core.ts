@@ -12,7 +12,6 @@ export const core: CoreTranslation = {
     discard: 'Descartar',
     loading: 'Cargando',
     optional: 'Opcional',
-    search: 'Buscar',
     formerMember: 'Antiguo miembro',
     pageMissing: 'Esta página no existe',
     goToCases: 'Ir a Casos',

@@ -12,7 +12,6 @@ export const core: CoreTranslation = {
     discard: 'Släng',
     loading: 'Läser in',
     optional: 'Valfritt',
-    search: 'Sök',
     formerMember: 'Tidigare medlem',
     pageMissing: 'Sidan finns inte',
     goToCases: 'Gå till Ärenden',
