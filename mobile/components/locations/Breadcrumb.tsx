@@ -1,7 +1,8 @@
 import { lineageOf, type TreeNode } from '@janitorial/domain';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { Pressable } from 'react-native';
+import { Box } from '@/components/ui/Box';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 
@@ -14,9 +15,9 @@ interface BreadcrumbProps {
 export function Breadcrumb({ rootName, branch, onOpen }: BreadcrumbProps): ReactNode {
   const crumbs = [null, ...(branch ? lineageOf(branch) : [])];
   return (
-    <View className="flex-row flex-wrap items-center border-b border-line px-3">
+    <Box className="flex-row flex-wrap items-center border-b border-line px-3">
       {crumbs.map((crumb) => (
-        <View key={crumb?.location.id ?? ''} className="max-w-full flex-row items-center">
+        <Box key={crumb?.location.id ?? ''} className="max-w-full flex-row items-center">
           {crumb && <Icon glyph={ChevronRight} size={14} />}
           <Pressable
             role="button"
@@ -27,8 +28,8 @@ export function Breadcrumb({ rootName, branch, onOpen }: BreadcrumbProps): React
               {crumb?.location.name ?? rootName}
             </Text>
           </Pressable>
-        </View>
+        </Box>
       ))}
-    </View>
+    </Box>
   );
 }

@@ -1,6 +1,6 @@
 import { joinPath } from '@janitorial/domain';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { Box } from '@/components/ui/Box';
 import { Text } from '@/components/ui/Text';
 import { CutAtStart } from './CutAtStart';
 
@@ -8,7 +8,7 @@ import { CutAtStart } from './CutAtStart';
 export function PathText({ names }: { names: string[] }): ReactNode {
   const above = names.slice(0, -1);
   return (
-    <View className="flex-1 flex-row">
+    <Box className="flex-1 flex-row">
       {above.length > 0 && (
         <CutAtStart size="secondary" tone="muted">
           {joinPath(above)}
@@ -17,6 +17,6 @@ export function PathText({ names }: { names: string[] }): ReactNode {
       <Text size="secondary" tone="muted" className={above.length > 0 ? 'max-w-[85%]' : 'shrink'}>
         {joinPath([...(above.length > 0 ? [''] : []), ...names.slice(-1)])}
       </Text>
-    </View>
+    </Box>
   );
 }
