@@ -22,6 +22,7 @@ const UNSPLIT_LETTERS = new RegExp(`[${Object.keys(PLAIN_SPELLING).join('')}]`, 
 
 /** Text without letter case or accents, for searching and ordering. */
 export function foldText(text: string): string {
+  if (!/[^ -~]/.test(text)) return text.toLowerCase();
   return text
     .normalize('NFKD')
     .toLowerCase()

@@ -10,7 +10,8 @@ const WHOLE = 6;
 const OWN_NAME_BONUS = 1;
 const MAX_WORDS = 12;
 
-const WORD_BREAKS = /[\s›>/\\,;:.()[\]"'’_–—-]+/;
+const WORD_BREAKS = /[\s›>/\\,;:.()[\]"'’_–—-]+/g;
+const INNER_MARK = /[.'’-]./;
 
 function kindOf(character: string | undefined): 'gap' | 'digit' | 'letter' {
   if (character === undefined || character === ' ') return 'gap';
@@ -38,8 +39,11 @@ function wordsOf(text: string): string[] {
 
 // "X-Ray" and "Mary's" are also typed without their marks.
 function searchableForm(name: string): string {
-  const marked = name.split(' ').filter((word) => /[.'’-]./.test(word));
-  return wordsOf([name, ...marked.map((word) => word.replace(/[.'’-]/g, ''))].join(' ')).join(' ');
+  const marked = INNER_MARK.test(name)
+    ? name.split(' ').filter((word) => INNER_MARK.test(word))
+    : [];
+  const unmarked = marked.map((word) => ` ${word.replace(/[.'’-]/g, '')}`).join('');
+  return foldText(name + unmarked).replace(WORD_BREAKS, ' ');
 }
 
 /** Finds nodes whose whole path holds every word of a query, best matches first. */
