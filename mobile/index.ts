@@ -1,3 +1,3 @@
 import './services/pluralRules';
 import './services/zodSettings';
-import 'expo-router/entry';
+import './services/launch';

@@ -1,6 +1,6 @@
 import { LANGUAGES, type Language } from '@janitorial/domain';
-import { useLocales } from 'expo-localization';
 import { createContext, use, useEffect, useMemo, type ReactNode } from 'react';
+import { useDeviceLocales } from '@/hooks/useDeviceLocales';
 import { createTranslator } from '@/locales';
 import { createWording, type Wording } from '@/locales/wording';
 import { useAccountState } from './AccountContext';
@@ -12,7 +12,7 @@ const isSupported = (code: string | null): code is Language =>
 
 /** The member's language, or before sign-in the device's. */
 export function WordingProvider({ children }: { children: ReactNode }): ReactNode {
-  const locales = useLocales();
+  const locales = useDeviceLocales();
   const chosen = useAccountState().session?.me.member?.language;
   const language =
     chosen ?? locales.map(({ languageCode }) => languageCode).find(isSupported) ?? 'en';

@@ -1,5 +1,4 @@
 import { DarkTheme, DefaultTheme, ThemeProvider } from '@react-navigation/native';
-import { useFonts } from 'expo-font';
 import { SplashScreen, Stack } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useMemo, useState, type ReactNode } from 'react';
@@ -11,15 +10,18 @@ import { createAccount, type Account } from '@/services/account/account';
 import { thisDevice } from '@/services/device';
 import { keepAppOnDevice } from '@/services/offlineShell';
 import { inBackground } from '@/services/tasks';
-import { FONTS } from '@/theme/fonts';
+import { loadFonts } from '@/theme/fonts';
 import { PALETTES } from '@/theme/palette';
 
 inBackground(SplashScreen.preventAutoHideAsync());
+// If they fail, the system's font is used.
+const fontsSettled = loadFonts().catch(() => undefined);
 
 function RootStack(): ReactNode {
   const palette = usePalette();
-  const [hasFonts, fontFailure] = useFonts(FONTS);
-  const isReady = useAccountState().isReady && (hasFonts || fontFailure !== null);
+  const [hasFonts, setHasFonts] = useState(false);
+  useEffect(() => void fontsSettled.then(() => setHasFonts(true)), []);
+  const isReady = useAccountState().isReady && hasFonts;
   const theme = useMemo(() => {
     const base = palette === PALETTES.dark ? DarkTheme : DefaultTheme;
     return { ...base, colors: { ...base.colors, background: palette.page } };
