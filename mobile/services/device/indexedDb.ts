@@ -6,7 +6,12 @@ const STORE = 'entries';
 export function openDurableStore(name: string): UseStore {
   const withStore = createStore(name, STORE);
   return (mode, task) =>
-    withStore('readonly', ({ transaction: { db } }) =>
-      task(db.transaction(STORE, mode, { durability: 'strict' }).objectStore(STORE)),
-    );
+    withStore('readonly', (store) => {
+      if (mode === 'readonly') return task(store);
+      const transaction = store.transaction.db.transaction(STORE, mode, { durability: 'strict' });
+      const done = task(transaction.objectStore(STORE));
+      // No write here reads first, so it need not wait for its own replies.
+      transaction.commit();
+      return done;
+    });
 }

@@ -2,11 +2,14 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { KeyValues } from './types';
 
 // AsyncStorage rejects an empty batch.
+const getMany: KeyValues['getMany'] = async (keys) =>
+  keys.length > 0 ? AsyncStorage.multiGet(keys) : [];
+
 export const keyValues: KeyValues = {
   keys: () => AsyncStorage.getAllKeys(),
-  async getMany(keys) {
-    const values = new Map(keys.length > 0 ? await AsyncStorage.multiGet(keys) : []);
-    return keys.map((key) => values.get(key) ?? null);
+  getMany,
+  async getAll(prefix) {
+    return getMany((await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(prefix)));
   },
   async setMany(entries) {
     if (entries.length > 0) await AsyncStorage.multiSet(entries);

@@ -7,9 +7,14 @@ export interface Clock {
   after(milliseconds: number, task: () => void): () => void;
 }
 
+/** An absent key's value is null. */
+export type Entries = readonly (readonly [key: string, value: string | null])[];
+
 export interface KeyValues {
   keys(): Promise<readonly string[]>;
-  getMany(keys: string[]): Promise<(string | null)[]>;
+  getMany(keys: string[]): Promise<Entries>;
+  /** Every entry whose key starts with the prefix. */
+  getAll(prefix: string): Promise<Entries>;
   /** Resolves once the values are on disk. They are written in the order given. */
   setMany(entries: [key: string, value: string][]): Promise<void>;
   removeMany(keys: string[]): Promise<void>;

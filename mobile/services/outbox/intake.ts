@@ -16,7 +16,7 @@ import {
   type QueuedPhoto,
   type ReportItem,
 } from './items';
-import type { Ledger } from './ledger';
+import type { Edit, Ledger } from './ledger';
 import { holdsPhotos } from './replay';
 
 export interface ActionOrder {
@@ -59,9 +59,7 @@ export function createIntake(
     photos: LocalPhoto[],
   ): Promise<string> {
     let caseId: string | null = report.id;
-    // Another tab may have queued the same draft.
-    await ledger.reload([report.id]);
-    await ledger.change(report.id, (items) => {
+    const add: Edit = (items) => {
       const twin = ledger.items().find(({ id }) => id === report.id);
       const entry = cache.entry(report.id);
       const namesake = twin?.kind === 'report' ? twin.payload : entry?.summary;
@@ -82,7 +80,8 @@ export function createIntake(
         queuedAt: nextTime(),
       };
       return [...items, item];
-    });
+    };
+    await ledger.change(report.id, add, [report.id]);
     if (caseId === null) return queueReport(renamed(report), names, photos.map(renamed));
     store.dispatch(placeUsed(report));
     return caseId;
@@ -106,8 +105,7 @@ export function createIntake(
   async function queueAction(order: ActionOrder): Promise<void> {
     const { caseId, caseTitle, action, assigneeName = null, photos = [] } = order;
     let isIdTaken = false;
-    await ledger.reload([action.id]);
-    await ledger.change(caseId, (items) => {
+    const add: Edit = (items) => {
       const twin = ledger.items().find(({ id }) => id === action.id);
       const entry = cache.entry(caseId);
       const event = entry?.timeline?.events.find(({ id }) => id === action.id);
@@ -132,7 +130,8 @@ export function createIntake(
         queuedAt: nextTime(),
       };
       return [...items, item];
-    });
+    };
+    await ledger.change(caseId, add, [action.id]);
     if (isIdTaken) {
       await queueAction({ ...order, action: renamed(action), photos: photos.map(renamed) });
     }

@@ -5,7 +5,7 @@ import { inBackground } from '../tasks';
 import { oldestFirst, type OutboxItem } from './items';
 import { hasMoreToSend } from './line';
 
-type Edit = (items: OutboxItem[]) => OutboxItem[];
+export type Edit = (items: OutboxItem[]) => OutboxItem[];
 
 /** The outbox on disk, one key per item, and its mirror in the store. The disk is the truth. */
 export interface Ledger {
@@ -14,9 +14,10 @@ export interface Ledger {
   reload(ids?: string[]): Promise<void>;
   /**
    * Edits the items of one case as the disk has them now, or rejects with `storage_full`.
-   * An item that is sent and has no photos left is removed.
+   * An item that is sent and has no photos left is removed. `newIds` name items about to be
+   * added, which are looked for on the disk too: another tab may have queued the same draft.
    */
-  change(caseId: string, edit: Edit): Promise<void>;
+  change(caseId: string, edit: Edit, newIds?: string[]): Promise<void>;
   /**
    * Records how sending went, for one case or for all. On a full disk the note is kept in memory:
    * losing it costs only a repeat, and sending is what makes room.
@@ -67,13 +68,22 @@ export function createLedger(context: MemberContext, photos: LocalPhotos): Ledge
       mirror(ids ?? items().map(({ id }) => id), [...stored.values()].map(withNote));
     });
 
-  const apply = (caseId: string | null, edit: Edit, mustBeSaved: boolean): Promise<void> =>
+  const idsOf = (caseId: string | null): string[] =>
+    items()
+      .filter((item) => caseId === null || item.caseId === caseId)
+      .map(({ id }) => id);
+
+  const apply = (
+    caseId: string | null,
+    edit: Edit,
+    { mustBeSaved = false, newIds = [] }: { mustBeSaved?: boolean; newIds?: string[] } = {},
+  ): Promise<void> =>
     alone(async () => {
-      const ids = items()
-        .filter((item) => caseId === null || item.caseId === caseId)
-        .map(({ id }) => id);
-      const stored = await storage.outbox.read(ids);
-      const before = [...stored.values()].sort(oldestFirst);
+      const stored = await storage.outbox.read([...idsOf(caseId), ...newIds]);
+      const storedOf = (ids: string[]): OutboxItem[] => ids.flatMap((id) => stored.get(id) ?? []);
+      mirror(newIds, storedOf(newIds).map(withNote));
+      const ids = idsOf(caseId);
+      const before = storedOf(ids).sort(oldestFirst);
       const after = edit(before.map(withNote)).filter(
         (item) => item.state !== 'sent' || item.photos.length > 0,
       );
@@ -102,7 +112,7 @@ export function createLedger(context: MemberContext, photos: LocalPhotos): Ledge
   return {
     items,
     reload,
-    change: (caseId, edit) => apply(caseId, edit, true),
-    note: (caseId, edit) => apply(caseId, edit, false),
+    change: (caseId, edit, newIds) => apply(caseId, edit, { mustBeSaved: true, newIds }),
+    note: apply,
   };
 }

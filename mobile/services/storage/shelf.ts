@@ -15,7 +15,7 @@ export interface Shelf<Value> {
 }
 
 // One damaged value must not keep the app from opening, or the other items from being sent.
-function parsed<Value>(text: string | null | undefined): Value | null {
+function parsed<Value>(text: string | null): Value | null {
   try {
     return text ? (JSON.parse(text) as Value) : null;
   } catch {
@@ -35,13 +35,12 @@ export function openShelf<Value>(keyValues: KeyValues, ...path: string[]): Shelf
   return {
     names: allNames,
     async read(wanted) {
-      const names = wanted ?? (await allNames());
-      const texts = await keyValues.getMany(names.map(keyOf));
+      const entries = wanted ? keyValues.getMany(wanted.map(keyOf)) : keyValues.getAll(prefix);
       const values = new Map<string, Value>();
-      names.forEach((name, index) => {
-        const value = parsed<Value>(texts[index]);
-        if (value !== null) values.set(name, value);
-      });
+      for (const [key, text] of await entries) {
+        const value = parsed<Value>(text);
+        if (value !== null) values.set(key.slice(prefix.length), value);
+      }
       return values;
     },
     write: (entries) =>

@@ -76,7 +76,9 @@ export class Disk {
     return {
       keyValues: {
         keys: () => read(() => [...this.values.keys()]),
-        getMany: (keys) => read(() => keys.map((key) => this.values.get(key) ?? null)),
+        getMany: (keys) =>
+          read(() => keys.map((key) => [key, this.values.get(key) ?? null] as const)),
+        getAll: (prefix) => read(() => [...this.values].filter(([key]) => key.startsWith(prefix))),
         setMany: (entries) => this.write(process, this.values, entries),
         removeMany: (keys) => this.write(process, this.values, absent(keys)),
         onOutsideChange: (listener) => {
