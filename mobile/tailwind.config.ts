@@ -14,6 +14,8 @@ export default {
   presets: [require('nativewind/preset')],
   // Unused, as colours are variables. With `media`, NativeWind throws in the web's development mode.
   darkMode: 'class',
+  // Otherwise some fifty variables are set on every element, which slows each style change.
+  experimental: { optimizeUniversalDefaults: true },
   corePlugins: { fontWeight: false },
   theme: {
     colors: {

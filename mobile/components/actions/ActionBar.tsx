@@ -2,7 +2,7 @@ import { reopenTimeLeft, type Case } from '@janitorial/domain';
 import type { TFunction } from 'i18next';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { useEffect, useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { Box } from '@/components/ui/Box';
 import { Button } from '@/components/ui/Button';
 import { Confirmation } from '@/components/ui/Confirmation';
 import { FailureNotice } from '@/components/ui/Notice';
@@ -113,10 +113,10 @@ export function ActionBar({ view, now }: { view: CaseView; now: Date }): ReactNo
               {timeToReopen}
             </Text>
           )}
-          <View className="flex-row flex-wrap gap-2">
+          <Box className="flex-row flex-wrap gap-2">
             {moves.filter((move) => move !== main).map(buttonOf)}
             {main && buttonOf(main)}
-          </View>
+          </Box>
         </Footer>
       )}
       {asked?.move === 'planned' && <PlanSheet subject={subject} {...sheet} />}

@@ -2,7 +2,8 @@ import { dayOf, startOfDay } from '@janitorial/domain';
 import DateTimePicker, { type DateTimePickerEvent } from '@react-native-community/datetimepicker';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { useState, type ReactNode } from 'react';
-import { Platform, View } from 'react-native';
+import { Platform } from 'react-native';
+import { Box } from '@/components/ui/Box';
 import { Chip } from '@/components/ui/Chip';
 import { useWording } from '@/contexts/WordingContext';
 import { useStableCallback } from '@/hooks/useStableCallback';
@@ -34,7 +35,7 @@ export function DayInput({ label, day, isChosen, onChange }: DayInputProps): Rea
         onPress={() => setIsOpen(!isOpen)}
       />
       {isOpen && (
-        <View className="w-full">
+        <Box className="w-full">
           <DateTimePicker
             mode="date"
             display={Platform.OS === 'ios' ? 'inline' : 'default'}
@@ -42,7 +43,7 @@ export function DayInput({ label, day, isChosen, onChange }: DayInputProps): Rea
             value={startOfDay(day ?? dayOf(new Date()))}
             onChange={onPicked}
           />
-        </View>
+        </Box>
       )}
     </>
   );

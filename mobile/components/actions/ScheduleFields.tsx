@@ -1,6 +1,6 @@
 import { dayOf, shiftDay, type Case } from '@janitorial/domain';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { Box } from '@/components/ui/Box';
 import { Chip, ChipGroup } from '@/components/ui/Chip';
 import { Field } from '@/components/ui/Field';
 import { ErrorText, Text } from '@/components/ui/Text';
@@ -66,14 +66,14 @@ export function ScheduleFields({ schedule, errors, onChange }: ScheduleFieldsPro
   const setMinutes = (minutes: string): void => onChange({ ...schedule, minutes });
   return (
     <>
-      <View>
+      <Box>
         <Text size="secondary" weight="medium" tone="soft">
           {t('schedule.day')}
         </Text>
         <DayChips day={schedule.day} onChange={(day) => onChange({ ...schedule, day })} />
         <ErrorText>{errors.plannedDate && t('schedule.needsDay')}</ErrorText>
-      </View>
-      <View className="gap-1">
+      </Box>
+      <Box className="gap-1">
         <Field
           label={t('schedule.minutes')}
           inputMode="numeric"
@@ -91,7 +91,7 @@ export function ScheduleFields({ schedule, errors, onChange }: ScheduleFieldsPro
             />
           ))}
         </ChipGroup>
-      </View>
+      </Box>
     </>
   );
 }

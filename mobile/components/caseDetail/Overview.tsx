@@ -2,9 +2,9 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import User from 'lucide-react-native/icons/user';
 import { memo, type ReactNode } from 'react';
-import { View } from 'react-native';
 import { PriorityMark, StatusBadge } from '@/components/cases/CaseBadges';
 import { Gallery } from '@/components/photos/Gallery';
+import { Box } from '@/components/ui/Box';
 import { Card } from '@/components/ui/Card';
 import { Icon, type Glyph } from '@/components/ui/Icon';
 import { Heading, Text } from '@/components/ui/Text';
@@ -15,15 +15,15 @@ import { statusSentenceOf } from './sentence';
 
 function Detail({ icon, label, value }: { icon: Glyph; label: string; value: string }): ReactNode {
   return (
-    <View className="flex-row items-center gap-3">
+    <Box className="flex-row items-center gap-3">
       <Icon glyph={icon} />
-      <View className="flex-1">
+      <Box className="flex-1">
         <Text size="caption" tone="muted">
           {label}
         </Text>
         <Text weight="medium">{value}</Text>
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 }
 
@@ -46,18 +46,18 @@ export const Overview = memo(function Overview({
     <>
       <Card>
         <Heading selectable>{summary.title}</Heading>
-        <View className="flex-row flex-wrap items-center gap-3">
+        <Box className="flex-row flex-wrap items-center gap-3">
           <StatusBadge view={view} />
           <PriorityMark priority={summary.priority} />
-        </View>
-        <View role="status" aria-live="polite" className="gap-1 rounded-card bg-quiet p-3">
+        </Box>
+        <Box role="status" aria-live="polite" className="gap-1 rounded-card bg-quiet p-3">
           <Text weight="medium">{statusSentenceOf(view, member.id, now, wording)}</Text>
           {remark && (
             <Text size="secondary" tone="soft">
               {remark}
             </Text>
           )}
-        </View>
+        </Box>
         <Detail icon={MapPin} label={summary.siteName} value={summary.locationPath} />
         {assigneeName && (
           <Detail icon={User} label={t('detail.assignee')} value={formatName(assigneeName)} />

@@ -2,9 +2,9 @@ import type { CaseEvent } from '@janitorial/domain';
 import MessageSquare from 'lucide-react-native/icons/message-square';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { memo, useState, type ReactNode } from 'react';
-import { View } from 'react-native';
 import { STATUS_LOOKS, type Look } from '@/components/cases/looks';
 import { TINTS } from '@/components/ui/Badge';
+import { Box } from '@/components/ui/Box';
 import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
@@ -38,11 +38,11 @@ const Entry = memo(function Entry({ event, now }: { event: ShownEvent; now: Date
     .filter(Boolean)
     .join(' · ');
   return (
-    <View role="listitem" className="flex-row gap-3">
-      <View className={`h-8 w-8 items-center justify-center rounded-full ${TINTS[tint]}`}>
+    <Box role="listitem" className="flex-row gap-3">
+      <Box className={`h-8 w-8 items-center justify-center rounded-full ${TINTS[tint]}`}>
         <Icon glyph={icon} size={16} tone={tint} />
-      </View>
-      <View className="flex-1 gap-0.5">
+      </Box>
+      <Box className="flex-1 gap-0.5">
         <Text size="secondary" weight="medium">
           {t(`event.${type}`, {
             actor: formatName(event.actorName),
@@ -54,8 +54,8 @@ const Entry = memo(function Entry({ event, now }: { event: ShownEvent; now: Date
         <Text size="caption" tone={event.isPending ? 'amber' : 'muted'}>
           {event.isPending ? t('event.unsent') : formatMoment(event.at, now)}
         </Text>
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 });
 
@@ -73,12 +73,12 @@ export function Timeline({ events, now }: { events: ShownEvent[]; now: Date }): 
           onPress={() => setShownCount(shownCount + SHOWN_PER_TAP)}
         />
       )}
-      <View role="list" className="gap-3">
+      <Box role="list" className="gap-3">
         {events.slice(-shownCount).map((event) => (
           // A report's pending entry has the case's id, and the server's has its own.
           <Entry key={event.type === 'created' ? event.type : event.id} event={event} now={now} />
         ))}
-      </View>
+      </Box>
     </>
   );
 }

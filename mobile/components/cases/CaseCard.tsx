@@ -6,6 +6,7 @@ import { memo, type ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import { PathText } from '@/components/locations/PathText';
 import { Badge } from '@/components/ui/Badge';
+import { Box } from '@/components/ui/Box';
 import { Fact } from '@/components/ui/Fact';
 import { Text } from '@/components/ui/Text';
 import { uploadStateOf } from '@/components/unsent/uploadState';
@@ -36,9 +37,9 @@ export const CaseCard = memo(function CaseCard({
   const upload = uploadStateOf(view, t);
 
   return (
-    <View className="flex-row overflow-hidden rounded-card border border-line bg-card">
+    <Box className="flex-row overflow-hidden rounded-card border border-line bg-card">
       <View className="w-1" style={{ backgroundColor: STATUS_ACCENTS[status] }} />
-      <View className="flex-1">
+      <Box className="flex-1">
         <Pressable
           role="button"
           onPress={() => router.push(`/cases/${id}`)}
@@ -50,16 +51,16 @@ export const CaseCard = memo(function CaseCard({
               names={[...(hasSeveralSites ? [siteName] : []), ...splitPath(locationPath)]}
             />
           </Fact>
-          <View className="flex-row flex-wrap items-center gap-x-3 gap-y-2">
+          <Box className="flex-row flex-wrap items-center gap-x-3 gap-y-2">
             <StatusBadge view={view} />
             <PriorityMark priority={priority} />
             <Fact icon={Clock}>{formatAge(createdAt, now)}</Fact>
             {children}
             {upload && <Badge {...upload} />}
-          </View>
+          </Box>
         </Pressable>
-        {footer && <View className="px-4 pb-4">{footer}</View>}
-      </View>
-    </View>
+        {footer && <Box className="px-4 pb-4">{footer}</Box>}
+      </Box>
+    </Box>
   );
 });

@@ -5,7 +5,8 @@ import Plus from 'lucide-react-native/icons/plus';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useCallback, useState, type ReactElement, type ReactNode } from 'react';
-import { FlatList, Platform, View, type ListRenderItem } from 'react-native';
+import { FlatList, Platform, type ListRenderItem } from 'react-native';
+import { Box } from '@/components/ui/Box';
 import { Button, IconButton } from '@/components/ui/Button';
 import { EmptyState, Spinner } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
@@ -79,7 +80,7 @@ export function CasesScreen(): ReactNode {
         </>
       }
       footer={
-        <View className="flex-row gap-3">
+        <Box className="flex-row gap-3">
           <Button
             isMain
             label={t('cases.newCase')}
@@ -94,18 +95,18 @@ export function CasesScreen(): ReactNode {
             icon={Camera}
             onPress={() => router.navigate('/report?camera=1')}
           />
-        </View>
+        </Box>
       }
     >
-      <View className="px-5">
+      <Box className="px-5">
         <OfflineBanner failure={failure} />
-      </View>
+      </Box>
       <FilterChips chosen={chosen} onChange={setChosen} />
       <FlatList
         data={rows}
         keyExtractor={keyOf}
         renderItem={renderCard}
-        initialNumToRender={6}
+        initialNumToRender={5}
         windowSize={7}
         refreshing={pull.isBusy}
         onRefresh={refresh}

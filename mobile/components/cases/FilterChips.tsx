@@ -6,7 +6,7 @@ import {
   type Priority,
   type Status,
 } from '@janitorial/domain';
-import { useState, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { Chip, ChipRow } from '@/components/ui/Chip';
 import { ChoiceSheet, type Choice } from '@/components/ui/ChoiceSheet';
 import { useMemberState } from '@/contexts/MemberContext';
@@ -58,7 +58,7 @@ function FilterChip<Value>({ name, choices, value, onChoose }: FilterChipProps<V
   );
 }
 
-export function FilterChips({
+export const FilterChips = memo(function FilterChips({
   chosen,
   onChange,
 }: {
@@ -100,4 +100,4 @@ export function FilterChips({
       />
     </ChipRow>
   );
-}
+});

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
-import { FlatList, View } from 'react-native';
+import { FlatList } from 'react-native';
+import { Box } from '@/components/ui/Box';
 
 interface CardListProps<Item> {
   items: readonly Item[];
@@ -27,11 +28,11 @@ export function CardList<Item>({
       renderItem={({ item, index }) => {
         const isLast = index === items.length - 1;
         return (
-          <View
+          <Box
             className={`overflow-hidden border-x border-line bg-card ${index === 0 ? 'rounded-t-group border-t' : ''} ${isLast ? 'rounded-b-group border-b' : ''}`}
           >
-            <View className={isLast ? '-mb-[1px]' : ''}>{renderRow(item)}</View>
-          </View>
+            <Box className={isLast ? '-mb-[1px]' : ''}>{renderRow(item)}</Box>
+          </Box>
         );
       }}
       tabIndex={0}
@@ -39,8 +40,8 @@ export function CardList<Item>({
       windowSize={5}
       keyboardShouldPersistTaps="handled"
       contentContainerClassName="grow px-5 pb-4"
-      ListHeaderComponent={<View className="gap-2 pb-2 pt-1">{header}</View>}
-      ListEmptyComponent={<View className="grow">{empty}</View>}
+      ListHeaderComponent={<Box className="gap-2 pb-2 pt-1">{header}</Box>}
+      ListEmptyComponent={<Box className="grow">{empty}</Box>}
       ListFooterComponent={<>{footer}</>}
     />
   );

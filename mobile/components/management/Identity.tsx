@@ -1,6 +1,6 @@
 import type { Member } from '@janitorial/domain';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { Box } from '@/components/ui/Box';
 import { Card } from '@/components/ui/Card';
 import { Heading, Text } from '@/components/ui/Text';
 
@@ -11,7 +11,7 @@ function Avatar({ name }: { name: string }): ReactNode {
     .slice(0, 2)
     .map((word) => Array.from(word)[0]?.toUpperCase());
   return (
-    <View aria-hidden className="h-14 w-14 items-center justify-center rounded-full bg-blue-tint">
+    <Box aria-hidden className="h-14 w-14 items-center justify-center rounded-full bg-blue-tint">
       <Text
         size="section"
         tone="blue"
@@ -20,7 +20,7 @@ function Avatar({ name }: { name: string }): ReactNode {
       >
         {initials}
       </Text>
-    </View>
+    </Box>
   );
 }
 
@@ -34,16 +34,16 @@ export function Identity({
 }): ReactNode {
   return (
     <Card>
-      <View className="flex-row items-center gap-3">
+      <Box className="flex-row items-center gap-3">
         <Avatar name={member.displayName} />
-        <View className="flex-1 gap-0.5">
+        <Box className="flex-1 gap-0.5">
           <Heading>{member.displayName}</Heading>
           <Text size="secondary" tone="muted">
             {member.email}
           </Text>
           {children}
-        </View>
-      </View>
+        </Box>
+      </Box>
     </Card>
   );
 }

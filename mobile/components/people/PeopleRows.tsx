@@ -5,8 +5,8 @@ import Shield from 'lucide-react-native/icons/shield';
 import User from 'lucide-react-native/icons/user';
 import Wrench from 'lucide-react-native/icons/wrench';
 import { memo, type ReactNode } from 'react';
-import { View } from 'react-native';
 import { Badge } from '@/components/ui/Badge';
+import { Box } from '@/components/ui/Box';
 import type { Glyph } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
@@ -18,12 +18,12 @@ export const ROLE_ICONS: Record<Role, Glyph> = { reporter: User, janitor: Wrench
 
 function Details({ lines, alert }: { lines: string[]; alert: string | null }): ReactNode {
   return (
-    <View className="gap-0.5">
+    <Box className="gap-0.5">
       <Text size="secondary" tone="muted">
         {lines.join('\n')}
       </Text>
       {alert && <Badge label={alert} tint="amber" />}
-    </View>
+    </Box>
   );
 }
 

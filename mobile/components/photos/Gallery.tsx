@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { Box } from '@/components/ui/Box';
 import { Overlay } from '@/components/ui/Overlay';
 import { Text } from '@/components/ui/Text';
 import { useMemberState } from '@/contexts/MemberContext';
@@ -49,12 +50,12 @@ export function Gallery({ photos }: { photos: Pick<ShownPhoto, 'id' | 'queued'>[
   if (photos.length === 0) return null;
 
   return (
-    <View className="flex-row flex-wrap gap-2">
+    <Box className="flex-row flex-wrap gap-2">
       {photos.map(({ id, queued }, index) => (
-        <View key={id} className="w-24 gap-1">
+        <Box key={id} className="w-24 gap-1">
           <Thumbnail photo={queued ?? { id }} index={index} onPress={() => setOpenIndex(index)} />
           {queued && <UploadState photo={queued} />}
-        </View>
+        </Box>
       ))}
       {openIndex !== null && (
         <Overlay label={t('photos.title')} onClose={close} className="">
@@ -65,6 +66,6 @@ export function Gallery({ photos }: { photos: Pick<ShownPhoto, 'id' | 'queued'>[
           />
         </Overlay>
       )}
-    </View>
+    </Box>
   );
 }

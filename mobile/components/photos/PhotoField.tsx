@@ -4,7 +4,8 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Trash from 'lucide-react-native/icons/trash';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { Pressable } from 'react-native';
+import { Box } from '@/components/ui/Box';
 import { Button } from '@/components/ui/Button';
 import { Spinner } from '@/components/ui/EmptyState';
 import { Icon } from '@/components/ui/Icon';
@@ -42,11 +43,11 @@ export function PhotoField({
   }
 
   return (
-    <View className="gap-3">
+    <Box className="gap-3">
       {photos.length + preparingCount > 0 && (
-        <View className="flex-row flex-wrap gap-2">
+        <Box className="flex-row flex-wrap gap-2">
           {photos.map((photo, index) => (
-            <View key={photo.id}>
+            <Box key={photo.id}>
               <Thumbnail
                 photo={photo}
                 index={index}
@@ -58,22 +59,22 @@ export function PhotoField({
                 onPress={() => intake.remove(photo.id)}
                 className="absolute -right-2 -top-2 h-12 w-12 items-center justify-center active:opacity-70"
               >
-                <View className="rounded-full bg-black p-1">
+                <Box className="rounded-full bg-black p-1">
                   <Icon glyph={X} size={16} tone="white" />
-                </View>
+                </Box>
               </Pressable>
-            </View>
+            </Box>
           ))}
           {preparingCount > 0 && (
-            <View className={THUMBNAIL_BOX}>
+            <Box className={THUMBNAIL_BOX}>
               <Spinner />
-            </View>
+            </Box>
           )}
-        </View>
+        </Box>
       )}
       <FailureNotice failure={intake.failure} />
       {room > 0 && (
-        <View className="flex-row flex-wrap gap-2">
+        <Box className="flex-row flex-wrap gap-2">
           <Button
             label={t('photos.take')}
             icon={Camera}
@@ -86,7 +87,7 @@ export function PhotoField({
             className="grow"
             onPress={() => void intake.addFromLibrary()}
           />
-        </View>
+        </Box>
       )}
 
       {/* One modal for both, as iOS can't close one and open another at the same moment. */}
@@ -132,6 +133,6 @@ export function PhotoField({
           )}
         </Overlay>
       )}
-    </View>
+    </Box>
   );
 }

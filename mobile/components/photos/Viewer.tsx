@@ -1,7 +1,7 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { Box } from '@/components/ui/Box';
 import { IconButton } from '@/components/ui/Button';
 import { Spinner } from '@/components/ui/EmptyState';
 import { Text } from '@/components/ui/Text';
@@ -44,7 +44,7 @@ export function Viewer({ photos, firstIndex, onClose, renderControls }: ViewerPr
       controls={photo && renderControls?.(photo)}
       corner={
         photos.length > 1 && (
-          <View className="flex-row gap-2">
+          <Box className="flex-row gap-2">
             <IconButton
               label={t('photos.previous')}
               icon={ChevronLeft}
@@ -57,7 +57,7 @@ export function Viewer({ photos, firstIndex, onClose, renderControls }: ViewerPr
               look="overPhoto"
               onPress={() => setSteps(index + 1)}
             />
-          </View>
+          </Box>
         )
       }
     >

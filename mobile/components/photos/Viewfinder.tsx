@@ -4,7 +4,8 @@ import Flashlight from 'lucide-react-native/icons/flashlight';
 import FlashlightOff from 'lucide-react-native/icons/flashlight-off';
 import Images from 'lucide-react-native/icons/images';
 import { useCallback, useEffect, useRef, useState, type ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { Pressable } from 'react-native';
+import { Box } from '@/components/ui/Box';
 import { IconButton } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Text } from '@/components/ui/Text';
@@ -42,14 +43,14 @@ export function Viewfinder({ onPicture, onLibrary, onClose }: ViewfinderProps): 
   if (stage === 'unusable') {
     return (
       <Darkroom title={t('photos.camera')} onClose={onClose}>
-        <View className="mx-5 my-auto rounded-sheet bg-card">
+        <Box className="mx-5 my-auto rounded-sheet bg-card">
           <EmptyState
             icon={CameraOff}
             title={t('photos.cameraDenied')}
             hint={t('photos.cameraDeniedHint')}
             action={{ label: t('photos.library'), onPress: onLibrary }}
           />
-        </View>
+        </Box>
       </Darkroom>
     );
   }
@@ -75,7 +76,7 @@ export function Viewfinder({ onPicture, onLibrary, onClose }: ViewfinderProps): 
             onPress={shoot}
             className={`h-20 w-20 rounded-full border-4 border-white p-1 active:opacity-70 ${stage === 'ready' && !shot.isBusy ? '' : 'opacity-50'}`}
           >
-            <View className="flex-1 rounded-full bg-white" />
+            <Box className="flex-1 rounded-full bg-white" />
           </Pressable>
           <IconButton
             label={t('photos.torch')}

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
-import { FlatList, View } from 'react-native';
+import { FlatList } from 'react-native';
 import { OfflineBanner } from '@/components/cases/OfflineBanner';
+import { Box } from '@/components/ui/Box';
 import { Spinner } from '@/components/ui/EmptyState';
 import { useAccount } from '@/contexts/AccountContext';
 import type { CaseList } from '@/hooks/useCaseList';
@@ -27,9 +28,9 @@ export function CardFeed<Item>({
   const pull = useTask();
   return (
     <>
-      <View className="px-5">
+      <Box className="px-5">
         <OfflineBanner failure={failure} />
-      </View>
+      </Box>
       <FlatList
         data={items}
         keyExtractor={keyOf}
@@ -42,7 +43,7 @@ export function CardFeed<Item>({
         onEndReached={loadMore}
         contentContainerClassName="grow gap-3 px-5 pb-4 pt-2"
         ListEmptyComponent={
-          <View className="grow">{isLoading ? <Spinner /> : !failure && empty}</View>
+          <Box className="grow">{isLoading ? <Spinner /> : !failure && empty}</Box>
         }
         ListFooterComponent={hasMore && !failure ? <Spinner /> : null}
       />

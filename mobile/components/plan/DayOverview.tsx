@@ -2,11 +2,12 @@ import { STATUSES } from '@janitorial/domain';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { useState, type ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { Pressable } from 'react-native';
 import { DayChips } from '@/components/actions/ScheduleFields';
 import { OfflineBanner } from '@/components/cases/OfflineBanner';
 import { CardList } from '@/components/management/CardList';
 import { ROLE_ICONS } from '@/components/people/PeopleRows';
+import { Box } from '@/components/ui/Box';
 import { Spinner } from '@/components/ui/EmptyState';
 import { Icon } from '@/components/ui/Icon';
 import { FailureNotice } from '@/components/ui/Notice';
@@ -26,13 +27,13 @@ function DayCases({ assignee, day }: { assignee: string; day: string }): ReactNo
   const filter = { assignee, plannedFrom: day, plannedTo: day, status: COUNTED_STATUSES };
   const { rows, isLoading, failure } = useEveryCase(filter);
   return (
-    <View className="gap-2 border-b border-line bg-page p-2">
+    <Box className="gap-2 border-b border-line bg-page p-2">
       <FailureNotice failure={rows.length === 0 ? failure : null} />
       {inWorkOrder(rows).map((view) => (
         <PlanCard key={view.summary.id} view={view} now={now} />
       ))}
       {isLoading && rows.length === 0 && <Spinner />}
-    </View>
+    </Box>
   );
 }
 

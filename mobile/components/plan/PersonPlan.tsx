@@ -1,7 +1,7 @@
 import { UNFINISHED_STATUSES, dayOf } from '@janitorial/domain';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import { useMemo, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { Box } from '@/components/ui/Box';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Heading, Text } from '@/components/ui/Text';
 import { useWording } from '@/contexts/WordingContext';
@@ -20,7 +20,7 @@ function SectionTitle({ section, isWhole }: { section: PlanSection; isWhole: boo
     ...(minutes > 0 ? [formatMinutes(minutes)] : []),
   ];
   return (
-    <View className="flex-row flex-wrap items-baseline justify-between gap-x-3 pt-1">
+    <Box className="flex-row flex-wrap items-baseline justify-between gap-x-3 pt-1">
       <Heading tone={group === 'overdue' ? 'red' : 'ink'} className="shrink">
         {t(`plan.${group}`)}
       </Heading>
@@ -29,7 +29,7 @@ function SectionTitle({ section, isWhole }: { section: PlanSection; isWhole: boo
           {totals.join(' · ')}
         </Text>
       )}
-    </View>
+    </Box>
   );
 }
 

@@ -1,4 +1,5 @@
 import { LIMITS, PRIORITIES, newCaseSchema } from '@janitorial/domain';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import { router, useLocalSearchParams } from 'expo-router';
 import FilePen from 'lucide-react-native/icons/file-pen';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
@@ -47,6 +48,7 @@ function blankReport(id: string): ReportDraft {
 export function ReportScreen(): ReactNode {
   const { t } = useWording();
   const { outbox } = useMembership().workspace;
+  const navigation = useNavigation();
   const { camera } = useLocalSearchParams<{ camera?: string }>();
   const form = useDraft(REPORT_DRAFT, blankReport);
   const { draft, update } = form;
@@ -88,7 +90,8 @@ export function ReportScreen(): ReactNode {
     isSubmitted.current = true;
     form.finish();
     confirmByTouch();
-    router.replace(`/cases/${caseId}`);
+    // By route and not by address, which the router would first queue and parse.
+    navigation.dispatch(StackActions.replace('cases/[id]', { id: caseId }));
     // The moment when it is plain what a notification is for.
     inBackground(tray.askPermission());
   }

@@ -2,7 +2,7 @@ import { requestCodeSchema } from '@janitorial/domain';
 import { Image } from 'expo-image';
 import { Redirect } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { Box } from '@/components/ui/Box';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { EMAIL_INPUT, Field } from '@/components/ui/Field';
@@ -36,23 +36,23 @@ export function SignInScreen(): ReactNode {
   return (
     <Screen>
       <Scroller>
-        <View className="w-full max-w-dialog grow justify-center gap-3 self-center py-6">
-          <View className="mb-6 items-center gap-2">
-            <View className="mb-2 rounded-sheet bg-action">
+        <Box className="w-full max-w-dialog grow justify-center gap-3 self-center py-6">
+          <Box className="mb-6 items-center gap-2">
+            <Box className="mb-2 rounded-sheet bg-action">
               <Image
                 source={require('@/assets/mark.png')}
                 alt=""
                 accessibilityLabel=""
                 style={{ width: 88, height: 88 }}
               />
-            </View>
+            </Box>
             <Text role="heading" aria-level={1} size="title" tone="blue">
               {t('common.appName')}
             </Text>
             <Text tone="muted" className="text-center">
               {t('signIn.tagline')}
             </Text>
-          </View>
+          </Box>
           {sentTo ? (
             <CodeStep email={sentTo} onBack={() => setSentTo(null)} />
           ) : (
@@ -77,7 +77,7 @@ export function SignInScreen(): ReactNode {
               />
             </Card>
           )}
-        </View>
+        </Box>
       </Scroller>
     </Screen>
   );

@@ -5,8 +5,9 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
 import { memo, type ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { Pressable } from 'react-native';
 import { Badge } from '@/components/ui/Badge';
+import { Box } from '@/components/ui/Box';
 import { IconButton } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
@@ -40,7 +41,7 @@ export const NodeRow = memo(function NodeRow({
   const chevron = isOpen ? ChevronDown : ChevronRight;
 
   return (
-    <View className="flex-row flex-wrap items-center justify-end border-b border-line">
+    <Box className="flex-row flex-wrap items-center justify-end border-b border-line">
       <Pressable
         role="button"
         aria-expanded={unfolds ? isOpen : undefined}
@@ -49,7 +50,7 @@ export const NodeRow = memo(function NodeRow({
         style={{ paddingLeft: 12 + (isMatch ? 0 : (level - 1) * INDENT) }}
       >
         <Icon glyph={unfolds ? chevron : MapPin} size={18} />
-        <View className="flex-1 gap-0.5">
+        <Box className="flex-1 gap-0.5">
           <Text weight={unfolds ? 'semibold' : 'regular'} tone={isHidden ? 'muted' : 'ink'}>
             {name}
           </Text>
@@ -59,7 +60,7 @@ export const NodeRow = memo(function NodeRow({
             </Text>
           )}
           {archived && <Badge label={t('manage.archived')} tint="soft" />}
-        </View>
+        </Box>
       </Pressable>
       {onAddInside && !isHidden && (
         <IconButton
@@ -75,6 +76,6 @@ export const NodeRow = memo(function NodeRow({
         label={t('manage.edit', { name })}
         onPress={() => onEdit(node)}
       />
-    </View>
+    </Box>
   );
 });

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { Labelled } from '@/components/management/Labelled';
+import { Box } from '@/components/ui/Box';
 import { Text } from '@/components/ui/Text';
 import { useWording } from '@/contexts/WordingContext';
 import type { Preview } from '@/services/management/pastePreview';
@@ -21,14 +21,14 @@ function More({ count }: { count: number }): ReactNode {
 export function BadRows({ problems }: Extract<Preview, { verdict: 'bad_rows' }>): ReactNode {
   const { t } = useWording();
   return (
-    <View className="gap-1">
+    <Box className="gap-1">
       {problems.slice(0, PROBLEMS_SHOWN).map(({ row, cause }) => (
         <Text key={row} size="secondary" tone="red">
           {t(`paste.${cause}`, { row })}
         </Text>
       ))}
       <More count={problems.length - PROBLEMS_SHOWN} />
-    </View>
+    </Box>
   );
 }
 
@@ -37,7 +37,7 @@ export function NewNodes({ lines, count }: Extract<Preview, { verdict: 'ready' }
   if (count === 0) return null;
   return (
     <Labelled label={t('paste.preview')}>
-      <View className="gap-1 rounded-card border border-line bg-page p-3">
+      <Box className="gap-1 rounded-card border border-line bg-page p-3">
         {lines.map(({ id, name, level, isNew }) => (
           <Text
             key={id}
@@ -50,7 +50,7 @@ export function NewNodes({ lines, count }: Extract<Preview, { verdict: 'ready' }
           </Text>
         ))}
         <More count={count - lines.filter(({ isNew }) => isNew).length} />
-      </View>
+      </Box>
     </Labelled>
   );
 }

@@ -6,9 +6,9 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import Pencil from 'lucide-react-native/icons/pencil';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useCallback, useState, type ReactNode } from 'react';
-import { View } from 'react-native';
 import { CardList } from '@/components/management/CardList';
 import { NameSheet } from '@/components/management/NameSheet';
+import { Box } from '@/components/ui/Box';
 import { Button, IconButton } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { SearchField } from '@/components/ui/Field';
@@ -77,14 +77,14 @@ export function TreeEditor({ site, tree, notice }: TreeEditorProps): ReactNode {
   const header = (
     <>
       {notice}
-      <View>
+      <Box>
         <Heading>{site.name}</Heading>
         {count > 0 && (
           <Text size="secondary" tone="muted">
             {t('sites.locations', { count })}
           </Text>
         )}
-      </View>
+      </Box>
       {site.archived && <Notice icon={Archive} tint="soft" message={t('sites.siteIsArchived')} />}
       {!outline.isSmall && (
         <SearchField
@@ -96,7 +96,7 @@ export function TreeEditor({ site, tree, notice }: TreeEditorProps): ReactNode {
     </>
   );
   const footer = (
-    <View className="flex-row flex-wrap gap-2">
+    <Box className="flex-row flex-wrap gap-2">
       <Button
         label={t('paste.title')}
         className="grow"
@@ -108,7 +108,7 @@ export function TreeEditor({ site, tree, notice }: TreeEditorProps): ReactNode {
         className="grow"
         onPress={() => addInside(null)}
       />
-    </View>
+    </Box>
   );
   const editSite = t('manage.edit', { name: site.name });
 

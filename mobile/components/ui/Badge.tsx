@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { Box } from './Box';
 import { Icon, type Glyph } from './Icon';
 import { Text } from './Text';
 
@@ -25,13 +25,13 @@ export function Badge({
   tint: Tint;
 }): ReactNode {
   return (
-    <View
+    <Box
       className={`max-w-full flex-row items-center gap-1 self-start rounded-sheet px-2 py-1 ${TINTS[tint]}`}
     >
       {icon && <Icon glyph={icon} size={14} tone={tint} />}
       <Text size="caption" weight="semibold" tone={tint} className="shrink">
         {label}
       </Text>
-    </View>
+    </Box>
   );
 }

@@ -1,5 +1,6 @@
 import type { ReactNode, Ref } from 'react';
 import { View } from 'react-native';
+import { Box } from './Box';
 import { Heading, Text } from './Text';
 
 interface CardProps {
@@ -39,11 +40,11 @@ export function GroupTitle({ children }: { children: string }): ReactNode {
 /** Rows in one card, under small grey capitals. */
 export function Group({ title, children }: Omit<CardProps, 'ref'>): ReactNode {
   return (
-    <View className="gap-2">
+    <Box className="gap-2">
       {title && <GroupTitle>{title}</GroupTitle>}
-      <View className="overflow-hidden rounded-group border border-line bg-card">
-        <View className="-mb-[1px]">{children}</View>
-      </View>
-    </View>
+      <Box className="overflow-hidden rounded-group border border-line bg-card">
+        <Box className="-mb-[1px]">{children}</Box>
+      </Box>
+    </Box>
   );
 }

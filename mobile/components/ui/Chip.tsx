@@ -1,6 +1,7 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import type { ReactNode } from 'react';
-import { Pressable, ScrollView, View } from 'react-native';
+import { Pressable, ScrollView } from 'react-native';
+import { Box } from './Box';
 import { Icon, type Glyph } from './Icon';
 import { Text } from './Text';
 
@@ -23,7 +24,7 @@ export function Chip({ label, onPress, isChosen = false, icon, opensSheet }: Chi
       onPress={() => onPress()}
       className="min-h-12 max-w-full justify-center py-1 active:opacity-70"
     >
-      <View
+      <Box
         className={`min-h-10 min-w-12 flex-row items-center justify-center gap-1.5 rounded-sheet border px-3 py-1 ${isChosen ? 'border-action bg-action' : 'border-line bg-quiet'}`}
       >
         {icon && <Icon glyph={icon} size={16} tone={tone} />}
@@ -31,7 +32,7 @@ export function Chip({ label, onPress, isChosen = false, icon, opensSheet }: Chi
           {label}
         </Text>
         {opensSheet && <Icon glyph={ChevronDown} size={16} tone={tone} />}
-      </View>
+      </Box>
     </Pressable>
   );
 }
@@ -54,8 +55,8 @@ export function ChipRow({ children }: { children: ReactNode }): ReactNode {
 /** Chips that wrap, for a choice inside a form. */
 export function ChipGroup({ label, children }: { label: string; children: ReactNode }): ReactNode {
   return (
-    <View role="radiogroup" aria-label={label} className="flex-row flex-wrap gap-x-2">
+    <Box role="radiogroup" aria-label={label} className="flex-row flex-wrap gap-x-2">
       {children}
-    </View>
+    </Box>
   );
 }

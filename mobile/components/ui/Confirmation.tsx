@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView } from 'react-native';
 import type { FailureCode } from '@/services/api/failure';
+import { Box } from './Box';
 import { Button, type ButtonProps } from './Button';
 import { FailureNotice } from './Notice';
 import { Overlay } from './Overlay';
@@ -26,7 +27,7 @@ export function Confirmation({
 }: ConfirmationProps): ReactNode {
   return (
     <Overlay label={title} onClose={onDismiss} className="items-center justify-center px-5 py-12">
-      <View className="w-full max-w-dialog shrink rounded-sheet bg-card">
+      <Box className="w-full max-w-dialog shrink rounded-sheet bg-card">
         <ScrollView contentContainerClassName="gap-2 p-5">
           <Heading className="text-center">{title}</Heading>
           <Text tone="muted" className="mb-2 text-center">
@@ -38,7 +39,7 @@ export function Confirmation({
           ))}
           <Button label={dismissLabel} onPress={onDismiss} />
         </ScrollView>
-      </View>
+      </Box>
     </Overlay>
   );
 }

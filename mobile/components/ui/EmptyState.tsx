@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { ActivityIndicator, View } from 'react-native';
+import { ActivityIndicator } from 'react-native';
 import { usePalette } from '@/contexts/AppearanceContext';
 import { useWording } from '@/contexts/WordingContext';
+import { Box } from './Box';
 import { Button, type ButtonProps } from './Button';
 import { Icon, type Glyph } from './Icon';
 import { Text } from './Text';
@@ -15,7 +16,7 @@ interface EmptyStateProps {
 
 export function EmptyState({ icon, title, hint, action }: EmptyStateProps): ReactNode {
   return (
-    <View className="grow items-center justify-center gap-2 px-5 py-8">
+    <Box className="grow items-center justify-center gap-2 px-5 py-8">
       <Icon glyph={icon} size={48} />
       <Text size="section" className="text-center">
         {title}
@@ -26,15 +27,15 @@ export function EmptyState({ icon, title, hint, action }: EmptyStateProps): Reac
         </Text>
       )}
       {action && <Button look="filled" className="mt-3" {...action} />}
-    </View>
+    </Box>
   );
 }
 
 export function Spinner(): ReactNode {
   const { t } = useWording();
   return (
-    <View className="grow items-center justify-center p-4">
+    <Box className="grow items-center justify-center p-4">
       <ActivityIndicator aria-label={t('common.loading')} color={usePalette().primary} />
-    </View>
+    </Box>
   );
 }

@@ -1,8 +1,9 @@
 import { textLength } from '@janitorial/domain';
 import SearchGlyph from 'lucide-react-native/icons/search';
 import type { ReactNode, Ref } from 'react';
-import { TextInput, View, type TextInputProps } from 'react-native';
+import { TextInput, type TextInputProps } from 'react-native';
 import { usePalette } from '@/contexts/AppearanceContext';
+import { Box } from './Box';
 import { Icon } from './Icon';
 import { ErrorText, Text } from './Text';
 
@@ -30,8 +31,8 @@ export function Field({ label, error, limit, className = '', ...input }: FieldPr
   const palette = usePalette();
   const length = limit ? textLength(input.value) : 0;
   return (
-    <View className="gap-1.5">
-      <View className="flex-row flex-wrap items-end justify-between gap-x-2">
+    <Box className="gap-1.5">
+      <Box className="flex-row flex-wrap items-end justify-between gap-x-2">
         <Text aria-hidden size="secondary" weight="medium" tone="soft" className="shrink">
           {label}
         </Text>
@@ -40,7 +41,7 @@ export function Field({ label, error, limit, className = '', ...input }: FieldPr
             {length}/{limit}
           </Text>
         ) : null}
-      </View>
+      </Box>
       <TextInput
         aria-label={label}
         aria-invalid={Boolean(error)}
@@ -51,7 +52,7 @@ export function Field({ label, error, limit, className = '', ...input }: FieldPr
         {...input}
       />
       <ErrorText>{error}</ErrorText>
-    </View>
+    </Box>
   );
 }
 
@@ -61,7 +62,7 @@ export function SearchField({
 }: Pick<FieldProps, 'label' | 'value' | 'onChangeText' | 'onSubmitEditing'>): ReactNode {
   const palette = usePalette();
   return (
-    <View className="justify-center">
+    <Box className="justify-center">
       <TextInput
         aria-label={label}
         placeholder={label}
@@ -74,9 +75,9 @@ export function SearchField({
         className={`${INPUT} ${SOFT_HINT} bg-quiet pl-11 pr-3`}
         {...input}
       />
-      <View className="pointer-events-none absolute left-3">
+      <Box className="pointer-events-none absolute left-3">
         <Icon glyph={SearchGlyph} tone="soft" />
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 }

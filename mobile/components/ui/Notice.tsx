@@ -1,9 +1,10 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { Pressable } from 'react-native';
 import { useWording } from '@/contexts/WordingContext';
 import type { FailureCode } from '@/services/api/failure';
 import { TINTS, type Tint } from './Badge';
+import { Box } from './Box';
 import { Icon, type Glyph } from './Icon';
 import { Text } from './Text';
 
@@ -18,14 +19,14 @@ export interface NoticeProps {
 /** A tinted band that tells of a state. A red one interrupts a screen reader. */
 export function Notice({ message, detail, icon, tint, action }: NoticeProps): ReactNode {
   return (
-    <View
+    <Box
       role={tint === 'red' ? 'alert' : 'status'}
       aria-live="polite"
       className={`min-h-12 flex-row flex-wrap content-center items-center justify-end gap-x-2 rounded-card px-3 ${TINTS[tint]}`}
     >
-      <View className="max-w-full grow basis-40 flex-row items-center gap-2 py-2">
+      <Box className="max-w-full grow basis-40 flex-row items-center gap-2 py-2">
         <Icon glyph={icon} size={18} tone={tint} />
-        <View className="flex-1">
+        <Box className="flex-1">
           <Text size="secondary" weight="medium" tone={tint}>
             {message}
           </Text>
@@ -34,8 +35,8 @@ export function Notice({ message, detail, icon, tint, action }: NoticeProps): Re
               {detail}
             </Text>
           )}
-        </View>
-      </View>
+        </Box>
+      </Box>
       {action && (
         <Pressable
           role="button"
@@ -47,7 +48,7 @@ export function Notice({ message, detail, icon, tint, action }: NoticeProps): Re
           </Text>
         </Pressable>
       )}
-    </View>
+    </Box>
   );
 }
 

@@ -1,7 +1,8 @@
 import Check from 'lucide-react-native/icons/check';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { Pressable } from 'react-native';
+import { Box } from './Box';
 import { Icon, type Glyph } from './Icon';
 import { Text, type TextTone } from './Text';
 
@@ -38,7 +39,7 @@ export function Row({
   const content = (
     <>
       {icon && <Icon glyph={icon} tone={tone ?? (isChosen ? 'primary' : 'muted')} />}
-      <View className="flex-1">
+      <Box className="flex-1">
         <Text weight="medium" tone={tone ?? (isChosen ? 'blue' : 'ink')}>
           {title}
         </Text>
@@ -49,13 +50,13 @@ export function Row({
               </Text>
             )
           : subtitle}
-      </View>
+      </Box>
       {trailing}
       {isChosen && <Icon glyph={Check} tone="primary" />}
       {leadsOn && <Icon glyph={ChevronRight} />}
     </>
   );
-  if (!onPress) return <View className={box}>{content}</View>;
+  if (!onPress) return <Box className={box}>{content}</Box>;
   return (
     <Pressable
       role={role}

@@ -5,6 +5,7 @@ import { use, type ReactNode } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useWording } from '@/contexts/WordingContext';
+import { Box } from './Box';
 import { IconButton } from './Button';
 import { Text } from './Text';
 
@@ -25,7 +26,7 @@ export function goBack(): void {
 }
 
 export function Footer({ children }: { children: ReactNode }): ReactNode {
-  return <View className="gap-2 border-t border-line px-5 py-3">{children}</View>;
+  return <Box className="gap-2 border-t border-line px-5 py-3">{children}</Box>;
 }
 
 /** The frame of every screen. Its child is a `Scroller` or a list. */
@@ -41,9 +42,9 @@ export function Screen({ title, hasBack, actions, footer, children }: ScreenProp
     >
       {/* Android draws edge to edge, so it no longer makes room for the keyboard by itself. */}
       <KeyboardAvoidingView behavior="padding" style={{ flex: 1, paddingTop: top }}>
-        <View className="w-full max-w-column flex-1 self-center">
+        <Box className="w-full max-w-column flex-1 self-center">
           {title && (
-            <View className="min-h-16 flex-row items-center gap-3 px-5 py-2">
+            <Box className="min-h-16 flex-row items-center gap-3 px-5 py-2">
               {hasBack && <IconButton label={t('common.back')} icon={ArrowLeft} onPress={goBack} />}
               <Text
                 role="heading"
@@ -55,11 +56,11 @@ export function Screen({ title, hasBack, actions, footer, children }: ScreenProp
                 {title}
               </Text>
               {actions}
-            </View>
+            </Box>
           )}
-          <View className="flex-1">{children}</View>
+          <Box className="flex-1">{children}</Box>
           {footer && <Footer>{footer}</Footer>}
-        </View>
+        </Box>
       </KeyboardAvoidingView>
     </View>
   );

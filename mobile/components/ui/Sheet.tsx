@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useWording } from '@/contexts/WordingContext';
+import { Box } from './Box';
 import { IconButton } from './Button';
 import { Overlay } from './Overlay';
 import { Footer } from './Screen';
@@ -26,12 +27,12 @@ export function Sheet({ title, onClose, isTall, footer, children }: SheetProps):
         className={`w-full max-w-column shrink overflow-hidden rounded-t-sheet bg-card ${isTall ? 'flex-1' : ''}`}
         style={{ marginTop: top + 56, paddingBottom: bottom }}
       >
-        <View className="flex-row items-center gap-2 py-2 pl-5 pr-2">
+        <Box className="flex-row items-center gap-2 py-2 pl-5 pr-2">
           <Heading numberOfLines={2} className="flex-1">
             {title}
           </Heading>
           <IconButton label={t('common.close')} icon={X} look="plain" onPress={onClose} />
-        </View>
+        </Box>
         {children}
         {footer && <Footer>{footer}</Footer>}
       </View>

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { BareText, type BareTextProps } from './BareText';
 
 const SIZES = {
   title: 'text-title',
@@ -29,7 +29,7 @@ const TONES = {
 
 export type TextTone = keyof typeof TONES;
 
-export interface TextProps extends NativeTextProps {
+export interface TextProps extends BareTextProps {
   size?: keyof typeof SIZES;
   weight?: keyof typeof WEIGHTS;
   tone?: TextTone;
@@ -49,7 +49,7 @@ export function Text({
 }: TextProps): ReactNode {
   const font = WEIGHTS[weight ?? USUAL_WEIGHT[size] ?? 'regular'];
   return (
-    <NativeText
+    <BareText
       maxFontSizeMultiplier={2}
       className={`${SIZES[size]} ${font} ${TONES[tone]} ${className}`}
       {...props}

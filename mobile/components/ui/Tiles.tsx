@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { Pressable } from 'react-native';
+import { Box } from './Box';
 import { Icon, type Glyph } from './Icon';
 import { Text } from './Text';
 
@@ -31,7 +32,7 @@ export function Tiles<Value extends string>({
   onChange,
 }: TilesProps<Value>): ReactNode {
   return (
-    <View role="radiogroup" aria-label={label} className="flex-row flex-wrap gap-2">
+    <Box role="radiogroup" aria-label={label} className="flex-row flex-wrap gap-2">
       {tiles.map((tile) => {
         const isChosen = tile.value === value;
         const { box, tone } = LOOKS[isChosen ? (tile.isAlarming ? 'alarming' : 'chosen') : 'idle'];
@@ -50,6 +51,6 @@ export function Tiles<Value extends string>({
           </Pressable>
         );
       })}
-    </View>
+    </Box>
   );
 }

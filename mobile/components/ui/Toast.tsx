@@ -3,6 +3,7 @@ import { useEffect, type ReactNode } from 'react';
 import { AccessibilityInfo, Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useWording } from '@/contexts/WordingContext';
+import { Box } from './Box';
 import { IconButton } from './Button';
 import { Icon, type Glyph } from './Icon';
 import { Text, type TextTone } from './Text';
@@ -49,14 +50,14 @@ export function Toast({
           className="min-h-14 flex-1 flex-row items-center gap-3 p-3 active:opacity-70"
         >
           <Icon glyph={icon} size={24} tone={tone} />
-          <View className="flex-1">
+          <Box className="flex-1">
             <Text weight="semibold">{title}</Text>
             {body && (
               <Text size="secondary" tone="muted">
                 {body}
               </Text>
             )}
-          </View>
+          </Box>
         </Pressable>
         <IconButton label={t('common.close')} icon={X} look="plain" onPress={onClose} />
       </View>

@@ -3,8 +3,8 @@ import { router } from 'expo-router';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import { memo, useState, type ReactNode } from 'react';
-import { View } from 'react-native';
 import { Gallery } from '@/components/photos/Gallery';
+import { Box } from '@/components/ui/Box';
 import { Button, type ButtonProps } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { FailureNotice, Notice } from '@/components/ui/Notice';
@@ -114,7 +114,7 @@ export const UnsentCard = memo(function UnsentCard({ item, isInCase }: UnsentCar
         <Gallery photos={item.photos.map((queued) => ({ id: queued.id, queued }))} />
       )}
       <FailureNotice failure={task.failure} />
-      <View className="flex-row flex-wrap gap-2">
+      <Box className="flex-row flex-wrap gap-2">
         {forward && <Button look="filled" className="grow" {...forward} />}
         <Button
           label={t('common.discard')}
@@ -124,7 +124,7 @@ export const UnsentCard = memo(function UnsentCard({ item, isInCase }: UnsentCar
             hasNothingToLose ? void task.run(() => outbox.discard(item)) : setDialog('discard')
           }
         />
-      </View>
+      </Box>
       {dialog === 'discard' && <DiscardConfirmation item={item} onClose={close} />}
       {dialog === 'relocate' && item.kind === 'report' && (
         <RelocateSheet item={item} onClose={close} />

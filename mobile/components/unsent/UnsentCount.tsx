@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
-import type { ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 import { Pressable } from 'react-native';
 import { TINTS } from '@/components/ui/Badge';
 import { Icon } from '@/components/ui/Icon';
@@ -12,7 +12,8 @@ import { needsAttention } from '@/services/outbox/items';
 
 export function UnsentCount(): ReactNode {
   const { t } = useWording();
-  const count = useMemberState(({ outbox }) => outbox.items.length);
+  // Deferred, so that Submit does not wait for a screen that is out of view.
+  const count = useDeferredValue(useMemberState(({ outbox }) => outbox.items.length));
   const hasStuck = useMemberState(({ outbox }) => outbox.items.some(needsAttention));
   if (count === 0) return null;
   const tint = hasStuck ? 'red' : 'amber';
