@@ -49,6 +49,8 @@ test('the list pages to its end, and chips filter it', async ({ school, phoneOf 
 test('a failed load says so, and Retry mends it', async ({ server, school, newPhone }) => {
   await school.report(school.admin);
   const page = await newPhone();
+  // A socket that connects would load the list again by itself.
+  await page.routeWebSocket(/socket/, () => undefined);
   await page.route('**/api/cases?*', (route) =>
     route.fulfill({ status: 500, json: { error: { code: 'internal', message: '' } } }),
   );
@@ -76,4 +78,17 @@ test('lists follow changes live, and catch up after a reconnect', async ({ schoo
   await page.context().setOffline(false);
   await expect(shown(page, 'Dark stairs')).toBeVisible();
   await expect(shown(page, 'Wet floor')).toBeHidden();
+});
+
+test("an unknown address leads back to the cases, and so does the router's own site map", async ({
+  server,
+  school,
+  phoneOf,
+}) => {
+  const page = await phoneOf(school.admin);
+  for (const path of ['/nowhere', '/_sitemap']) {
+    await page.goto(server.url + path);
+    await button(page, 'Go to Cases').click();
+    await expect(shown(page, 'No cases yet')).toBeVisible();
+  }
 });

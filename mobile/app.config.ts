@@ -45,7 +45,7 @@ const config: ExpoConfig = {
   plugins: [
     // First, so that it runs after the others.
     './plugins/withNativeLimits',
-    'expo-router',
+    ['expo-router', { sitemap: false }],
     [
       'expo-camera',
       {
