@@ -1,8 +1,11 @@
+const { readFileSync } = require('node:fs');
 const path = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
 const { withNativeWind } = require('nativewind/metro');
 
 const config = getDefaultConfig(__dirname);
+// The app's config is written into the web bundle, and Metro's cache would keep the old one.
+config.cacheVersion = readFileSync(path.join(__dirname, 'app.config.ts'), 'utf8');
 config.resolver.assetExts.push('woff2');
 
 config.resolver.resolveRequest = (context, name, platform) => {
