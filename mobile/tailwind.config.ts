@@ -3,6 +3,20 @@ import { PALETTES } from './theme/palette';
 
 const STEPS = [0, 0.5, 1, 1.5, 2, 2.5, 3, 4, 5, 6, 8, 10, 11, 12, 14, 16, 20, 24, 32, 40];
 
+const VARIABLE_PLUGINS = [
+  'backdropFilter',
+  'borderSpacing',
+  'boxShadow',
+  'contain',
+  'filter',
+  'fontVariantNumeric',
+  'gradientColorStops',
+  'ringWidth',
+  'scrollSnapType',
+  'touchAction',
+  'transform',
+];
+
 const fontStack = (name: string): string[] =>
   process.env.NATIVEWIND_OS === 'web' || !process.env.NATIVEWIND_OS
     ? [name, 'system-ui', 'sans-serif']
@@ -14,9 +28,11 @@ export default {
   presets: [require('nativewind/preset')],
   // Unused, as colours are variables. With `media`, NativeWind throws in the web's development mode.
   darkMode: 'class',
-  // Otherwise some fifty variables are set on every element, which slows each style change.
-  experimental: { optimizeUniversalDefaults: true },
-  corePlugins: { fontWeight: false },
+  corePlugins: {
+    fontWeight: false,
+    // Unused, and together they set some fifty variables on every element.
+    ...Object.fromEntries(VARIABLE_PLUGINS.map((plugin) => [plugin, false])),
+  },
   theme: {
     colors: {
       transparent: 'transparent',
