@@ -9,6 +9,8 @@ import { MATCHES_SHOWN, MatchList } from './MatchList';
 import type { NodeChoice } from './PathRow';
 import { TreeBrowser } from './TreeBrowser';
 
+const WARM_UP_QUERIES = ['o', 'r 1'];
+
 interface LocationSheetProps extends NodeChoice {
   siteName: string;
   tree: SiteTree;
@@ -30,6 +32,8 @@ function Finder({
     () => (query.trim() ? tree.search(query, MATCHES_SHOWN) : null),
     [tree, query],
   );
+  // In a browser the first searches of a large tree take several times as long as later ones.
+  const warmUp = (): void => WARM_UP_QUERIES.forEach((trial) => tree.search(trial, MATCHES_SHOWN));
   const isSearching = matches !== null;
   // Neither the opening nor the first keystroke waits for the list that it does not show.
   const isOpened = useDeferredValue(true, false);
@@ -38,7 +42,12 @@ function Finder({
   return (
     <>
       <Box className="px-4 pb-2">
-        <SearchField label={t('locations.search')} value={query} onChangeText={setQuery} />
+        <SearchField
+          label={t('locations.search')}
+          value={query}
+          onChangeText={setQuery}
+          onFocus={warmUp}
+        />
       </Box>
       {(isOpened || isSearching) && <MatchList matches={matches} {...choice} />}
       {!(isSearching && wasSearching) && (

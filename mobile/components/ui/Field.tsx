@@ -59,7 +59,10 @@ export function Field({ label, error, limit, className = '', ...input }: FieldPr
 export function SearchField({
   label,
   ...input
-}: Pick<FieldProps, 'label' | 'value' | 'onChangeText' | 'onSubmitEditing'>): ReactNode {
+}: Pick<
+  FieldProps,
+  'label' | 'value' | 'onChangeText' | 'onFocus' | 'onSubmitEditing'
+>): ReactNode {
   const palette = usePalette();
   return (
     <Box className="justify-center">
