@@ -1,17 +1,20 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import { useDeferredValue, type ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { FlatList } from 'react-native';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { useMemberState } from '@/contexts/MemberContext';
 import { useWording } from '@/contexts/WordingContext';
+import { useThrottled } from '@/hooks/useThrottled';
+import type { OutboxItem } from '@/services/outbox/items';
 import { UnsentCard } from './UnsentCard';
 
-export function UnsentScreen(): ReactNode {
+// While a long queue drains, sending comes before drawing each step of it.
+const REDRAW_PAUSE_MS = 500;
+
+const UnsentList = memo(function UnsentList({ items }: { items: OutboxItem[] }): ReactNode {
   const { t } = useWording();
-  // While a long queue drains, sending comes before drawing each step of it.
-  const items = useDeferredValue(useMemberState((state) => state.outbox.items));
   return (
     <Screen hasBack title={t('unsent.title')}>
       <FlatList
@@ -33,4 +36,10 @@ export function UnsentScreen(): ReactNode {
       />
     </Screen>
   );
+});
+
+export function UnsentScreen(): ReactNode {
+  const items = useMemberState((state) => state.outbox.items);
+  const paced = useThrottled(items, REDRAW_PAUSE_MS);
+  return <UnsentList items={items.length === 0 ? items : paced} />;
 }
