@@ -13,24 +13,21 @@ const MAX_WORDS = 12;
 const WORD_BREAKS = /[\s›>/\\,;:.()[\]"'’_–—-]+/g;
 const INNER_MARK = /[.'’-]./;
 
-function kindOf(character: string | undefined): 'gap' | 'digit' | 'letter' {
-  if (character === undefined || character === ' ') return 'gap';
-  return character >= '0' && character <= '9' ? 'digit' : 'letter';
+const [SPACE, ZERO, NINE] = [32, 48, 57];
+
+function kindOf(code: number): 'gap' | 'digit' | 'letter' {
+  if (code === SPACE) return 'gap';
+  return code >= ZERO && code <= NINE ? 'digit' : 'letter';
 }
 
 // A change from letters to digits is an edge too, so "179" is a whole word of "R179".
-function isEdge(name: string, index: number): boolean {
-  return kindOf(name[index - 1]) !== kindOf(name[index]);
+function isEdge(text: string, index: number): boolean {
+  return kindOf(text.charCodeAt(index - 1)) !== kindOf(text.charCodeAt(index));
 }
 
-function matchQuality(name: string, word: string): number {
-  let best = 0;
-  for (let at = name.indexOf(word); at >= 0; at = name.indexOf(word, at + 1)) {
-    if (!isEdge(name, at)) best = Math.max(best, INSIDE);
-    else if (isEdge(name, at + word.length)) return WHOLE;
-    else best = AT_START;
-  }
-  return best;
+function matchQuality(text: string, start: number, end: number): number {
+  if (!isEdge(text, start)) return INSIDE;
+  return isEdge(text, end) ? WHOLE : AT_START;
 }
 
 function wordsOf(text: string): string[] {
@@ -49,17 +46,24 @@ function searchableForm(name: string): string {
 /** Finds nodes whose whole path holds every word of a query, best matches first. */
 export function createLocationSearch({ nodes }: LocationTree): LocationSearch {
   const names = nodes.map(({ location }) => searchableForm(location.name));
+  // One string is scanned several times as fast as a string for each node.
+  const text = ['', ...names, ''].join(' ');
+  let length = 0;
+  const ends = Int32Array.from(names, (name) => (length += name.length + 1));
   const parents = Int32Array.from(nodes, ({ parent }) => parent?.position ?? -1);
   // Typing changes one word at a time, so the last query's other words are scored already.
   let lastScores = new Map<string, Uint8Array>();
 
   function scoreWord(word: string): Uint8Array {
     const scores = new Uint8Array(nodes.length);
+    let at = text.indexOf(word);
     for (let position = 0; position < scores.length; position++) {
-      const own = matchQuality(names[position]!, word);
       const parent = parents[position]!;
-      const inherited = parent < 0 ? 0 : scores[parent]! & ~OWN_NAME_BONUS;
-      scores[position] = Math.max(own && own + OWN_NAME_BONUS, inherited);
+      let best = parent < 0 ? 0 : scores[parent]! & ~OWN_NAME_BONUS;
+      for (; at >= 0 && at < ends[position]!; at = text.indexOf(word, at + 1)) {
+        best = Math.max(best, matchQuality(text, at, at + word.length) + OWN_NAME_BONUS);
+      }
+      scores[position] = best;
     }
     return scores;
   }
