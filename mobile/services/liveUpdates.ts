@@ -40,7 +40,8 @@ export function startLiveUpdates(
     const change = caseChangedSchema.safeParse(message).data;
     if (change) workspace.cases.noteChange(change.caseId);
   });
-  const stopWaking = connection.onWake(() => socket.connect());
+  // `connect` alone would sit out the wait that Socket.IO is in.
+  const stopWaking = connection.onWake(() => socket.connected || socket.disconnect().connect());
 
   return {
     socket,
