@@ -264,6 +264,28 @@ test('with the storage full, Submit says so and keeps the form', async ({ school
   await expect.poll(() => titlesOf(school.admin)).toEqual(['No room left']);
 });
 
+test("storage that can't be opened is named, and Retry finds the queued report", async ({
+  school,
+  phoneOf,
+}) => {
+  const page = await phoneOf(school.admin);
+  await goOffline(page);
+  await report(page, { title: 'Still queued' });
+  await page.addInitScript(() => {
+    window.realOpen = IDBFactory.prototype.open;
+    IDBFactory.prototype.open = () => {
+      throw new DOMException('Access is denied.', 'SecurityError');
+    };
+  });
+  await page.reload();
+  await expect(shown(page, "This device's storage can't be opened")).toBeVisible();
+
+  await page.evaluate(() => void (IDBFactory.prototype.open = window.realOpen));
+  await button(page, 'Retry').click();
+  await expect(page.getByRole('heading', { name: 'Still queued' })).toBeVisible();
+  await expect(shown(page, PENDING)).toBeVisible();
+});
+
 test('the web app is installable, and takes an update without touching the outbox', async ({
   watch,
 }, info) => {

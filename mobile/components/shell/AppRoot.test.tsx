@@ -1,6 +1,7 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
 import * as ReactNative from 'react-native';
-import { launch } from '@/test/screens/app';
+import { launch, tap } from '@/test/screens/app';
 
 test.each([
   ['light', '#6B7280'],
@@ -19,4 +20,12 @@ test.each([
     minHeight: 56,
     borderRadius: 12,
   });
+});
+
+test("storage that can't be opened is named, and Retry starts the app", async () => {
+  AsyncStorage.multiGet.mockRejectedValueOnce(new Error('unable to open database file'));
+  launch();
+  await screen.findByText("This device's storage can't be opened");
+  await tap('Retry');
+  expect(await screen.findByRole('button', { name: 'Send code' })).toBeOnTheScreen();
 });

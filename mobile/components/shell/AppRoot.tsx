@@ -12,41 +12,49 @@ import { keepAppOnDevice } from '@/services/offlineShell';
 import { inBackground } from '@/services/tasks';
 import { loadFonts } from '@/theme/fonts';
 import { PALETTES } from '@/theme/palette';
+import { NoStoragePage } from './NoStoragePage';
 
 inBackground(SplashScreen.preventAutoHideAsync());
 // If they fail, the system's font is used.
 const fontsSettled = loadFonts().catch(() => undefined);
 
-function RootStack(): ReactNode {
+function RootStack({ hasStartFailed }: { hasStartFailed: boolean }): ReactNode {
   const palette = usePalette();
   const [hasFonts, setHasFonts] = useState(false);
   useEffect(() => void fontsSettled.then(() => setHasFonts(true)), []);
-  const isReady = useAccountState().isReady && hasFonts;
+  const { isReady } = useAccountState();
+  const isShown = (isReady || hasStartFailed) && hasFonts;
   const theme = useMemo(() => {
     const base = palette === PALETTES.dark ? DarkTheme : DefaultTheme;
     return { ...base, colors: { ...base.colors, background: palette.page } };
   }, [palette]);
 
   useEffect(() => {
-    if (!isReady) return;
+    if (!isShown) return;
     SplashScreen.hide();
     keepAppOnDevice();
-  }, [isReady]);
+  }, [isShown]);
 
   return (
     <ThemeProvider value={theme}>
       <StatusBar style="auto" />
-      {isReady && <Stack screenOptions={{ headerShown: false, animation: 'none' }} />}
+      {isShown &&
+        (isReady ? (
+          <Stack screenOptions={{ headerShown: false, animation: 'none' }} />
+        ) : (
+          <NoStoragePage />
+        ))}
     </ThemeProvider>
   );
 }
 
 export function AppRoot(): ReactNode {
   const [account, setAccount] = useState<Account | null>(null);
+  const [hasStartFailed, setHasStartFailed] = useState(false);
   // Made in an effect, as Fast Refresh runs effects again and a stopped account stays stopped.
   useEffect(() => {
     const started = createAccount(thisDevice);
-    inBackground(started.start());
+    started.start().catch(() => setHasStartFailed(true));
     setAccount(started);
     return started.stop;
   }, []);
@@ -57,7 +65,7 @@ export function AppRoot(): ReactNode {
       <AccountProvider account={account}>
         <WordingProvider>
           <ToastProvider>
-            <RootStack />
+            <RootStack hasStartFailed={hasStartFailed} />
           </ToastProvider>
         </WordingProvider>
       </AccountProvider>

@@ -13,6 +13,8 @@ export const core = {
     pageMissing: 'This page does not exist',
     goToCases: 'Go to Cases',
     crashed: 'Something went wrong. Unsent work is still on this device.',
+    noStorage: "This device's storage can't be opened",
+    noStorageHint: 'Let this app store data, or free some space. Then try again.',
   },
   tabs: { cases: 'Cases', plan: 'Plan', sites: 'Sites', people: 'People', profile: 'Profile' },
   time: {

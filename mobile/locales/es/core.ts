@@ -16,6 +16,9 @@ export const core: CoreTranslation = {
     pageMissing: 'Esta página no existe',
     goToCases: 'Ir a Casos',
     crashed: 'Algo salió mal. Lo que no se ha enviado sigue en este dispositivo.',
+    noStorage: 'No se puede abrir el almacenamiento de este dispositivo',
+    noStorageHint:
+      'Permite que esta aplicación guarde datos o libera espacio. Luego vuelve a intentarlo.',
   },
   tabs: { cases: 'Casos', plan: 'Plan', sites: 'Centros', people: 'Personas', profile: 'Perfil' },
   time: {

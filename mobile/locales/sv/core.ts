@@ -16,6 +16,8 @@ export const core: CoreTranslation = {
     pageMissing: 'Sidan finns inte',
     goToCases: 'Gå till Ärenden',
     crashed: 'Något gick fel. Det som inte har skickats finns kvar på enheten.',
+    noStorage: 'Enhetens lagring går inte att öppna',
+    noStorageHint: 'Låt appen lagra data eller frigör utrymme. Försök sedan igen.',
   },
   tabs: { cases: 'Ärenden', plan: 'Plan', sites: 'Objekt', people: 'Personer', profile: 'Profil' },
   time: {
