@@ -29,7 +29,8 @@ export function Thumbnail({
       onPress={() => onPress()}
       className={`${THUMBNAIL_BOX} active:opacity-70`}
     >
-      {uri === undefined && <Spinner />}
+      {/* A photo on the device is there before a spinner could be seen. */}
+      {uri === undefined && !photo.path && <Spinner />}
       {uri === null && <Icon glyph={ImageOff} size={24} tone="soft" />}
       {/* In memory only: expo-image's disk cache would outlast a sign-out. */}
       {uri && (
