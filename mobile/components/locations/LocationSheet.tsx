@@ -49,19 +49,24 @@ function Finder({
           onFocus={warmUp}
         />
       </Box>
-      {(isOpened || isSearching) && <MatchList matches={matches} {...choice} />}
-      {!(isSearching && wasSearching) && (
-        <Box className={isSearching ? 'hidden' : 'flex-1'}>
-          <TreeBrowser
-            siteName={siteName}
-            roots={tree.choosable.roots}
-            recents={recents}
-            branch={(branchId && tree.choosable.byId.get(branchId)) || null}
-            onOpen={open}
-            {...choice}
-          />
+      <Box className="flex-1">
+        {!(isSearching && wasSearching) && (
+          <Box aria-hidden={isSearching} className="flex-1">
+            <TreeBrowser
+              siteName={siteName}
+              roots={tree.choosable.roots}
+              recents={recents}
+              branch={(branchId && tree.choosable.byId.get(branchId)) || null}
+              onOpen={open}
+              {...choice}
+            />
+          </Box>
+        )}
+        {/* The matches cover the tree, which is slow to take down. */}
+        <Box className={isSearching ? 'absolute inset-0 bg-card' : 'hidden'}>
+          {(isOpened || isSearching) && <MatchList matches={matches} {...choice} />}
         </Box>
-      )}
+      </Box>
     </>
   );
 }

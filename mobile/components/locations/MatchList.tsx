@@ -47,27 +47,25 @@ export function MatchList({ matches, ...choice }: MatchListProps): ReactNode {
   }, [matches]);
 
   return (
-    <Box className={matches ? 'flex-1' : 'hidden'}>
-      <ScrollView
-        ref={list}
-        keyboardShouldPersistTaps="handled"
-        scrollEventThrottle={16}
-        onScroll={({ nativeEvent }) => (isScrolled.current = nativeEvent.contentOffset.y > 0)}
-      >
-        {TOP_RANKS.map((rank) => (
-          <PathRow key={rank} node={matches?.[rank]} {...choice} />
-        ))}
-        <Box className={matches?.[TOP_RANKS.length] ? 'flex' : 'hidden'}>
-          <LesserMatches matches={settledMatches} {...choice} />
-        </Box>
-        {matches?.length === 0 && (
-          <EmptyState
-            icon={SearchX}
-            title={t('locations.noMatch')}
-            hint={t('locations.noMatchHint')}
-          />
-        )}
-      </ScrollView>
-    </Box>
+    <ScrollView
+      ref={list}
+      keyboardShouldPersistTaps="handled"
+      scrollEventThrottle={16}
+      onScroll={({ nativeEvent }) => (isScrolled.current = nativeEvent.contentOffset.y > 0)}
+    >
+      {TOP_RANKS.map((rank) => (
+        <PathRow key={rank} node={matches?.[rank]} {...choice} />
+      ))}
+      <Box className={matches?.[TOP_RANKS.length] ? 'flex' : 'hidden'}>
+        <LesserMatches matches={settledMatches} {...choice} />
+      </Box>
+      {matches?.length === 0 && (
+        <EmptyState
+          icon={SearchX}
+          title={t('locations.noMatch')}
+          hint={t('locations.noMatchHint')}
+        />
+      )}
+    </ScrollView>
   );
 }
