@@ -20,6 +20,19 @@ test('10. Reporter visibility', async ({ server, school, phoneOf }) => {
   await expect(shown(nursePhone, 'This case is not available')).toBeVisible();
 });
 
+test('a browser that is never idle still fills the list', async ({ school, phoneOf }) => {
+  for (let count = 1; count <= 12; count++)
+    await school.report(school.admin, { title: `Fault ${count}` });
+  const page = await phoneOf(school.admin);
+  await expect(shown(page, 'Fault 12')).toBeVisible();
+  await page.addInitScript(() => {
+    window.requestIdleCallback = (task, options) =>
+      options?.timeout ? setTimeout(task, options.timeout) : -1;
+  });
+  await page.reload();
+  await expect(shown(page, 'Fault 1')).toBeVisible();
+});
+
 test('the list pages to its end, and chips filter it', async ({ school, phoneOf }) => {
   const oldest = await school.report(school.admin, { title: 'The oldest', priority: 'urgent' });
   await school.act(school.admin, oldest.id, 'cancelled');
