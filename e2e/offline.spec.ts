@@ -110,7 +110,7 @@ test('a cold start offline shows the list, its filters, details and thumbnails, 
   await school.report(teacher, { title: 'Loud fan' });
   const page = await phoneOf(teacher);
   await openCase(page, 'Torn blind');
-  await expect(page.getByRole('img', { name: 'Photo 1' }).last()).toBeVisible();
+  await expect(page.getByRole('img', { name: 'Photo 1' }).visible()).toHaveCount(1);
   await button(page, 'Back').click();
   await goOffline(page);
   await page.reload();
@@ -120,7 +120,7 @@ test('a cold start offline shows the list, its filters, details and thumbnails, 
   await radio(page, 'Low').click();
   await expect(button(page, /Room 101/)).toHaveText([/Torn blind/]);
   await openCase(page, 'Torn blind');
-  await expect(page.getByRole('img', { name: 'Photo 1' }).last()).toBeVisible();
+  await expect(page.getByRole('img', { name: 'Photo 1' }).visible()).toHaveCount(1);
   await field(page, 'Comment').fill('It got worse');
   await button(page, 'Send').click();
   await expect(page.getByRole('listitem').last()).toContainText(/It got worse.*Not sent yet/);
@@ -143,7 +143,7 @@ test('a photo shows its progress, and "1 photo waiting" once the text is through
   await expect(page.getByRole('progressbar', { name: 'Uploading' })).toBeVisible();
   slowUpload.resolve();
   await expect(shown(page, '1 photo waiting')).toBeHidden();
-  await expect(page.getByRole('img', { name: 'Photo 1' }).last()).toBeVisible();
+  await expect(page.getByRole('img', { name: 'Photo 1' }).visible()).toHaveCount(1);
 });
 
 test('a captive portal takes nothing out of the queue, and Discard says what it loses', async ({

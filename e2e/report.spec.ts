@@ -35,7 +35,7 @@ test('4. Report a case', async ({ school, phoneOf }) => {
   await expect(staffPhones[1].getByRole('heading', { name: 'Burst pipe' })).toBeVisible();
 
   await expect(shown(page, 'Open')).toBeVisible();
-  await expect(page.getByRole('img', { name: 'Photo 1' }).last()).toBeVisible();
+  await expect(page.getByRole('img', { name: 'Photo 1' }).visible()).toHaveCount(1);
   await expect
     .poll(() => teacher.call('GET', `/cases/${id}`))
     .toMatchObject({
@@ -244,7 +244,7 @@ test('the draft comes back with its photo after a kill, and leaving asks what to
   await expect(field(page, 'Title')).toHaveValue('Cracked sink');
   await expect(radio(page, 'Urgent')).toBeChecked();
   await expect(shown(page, 'Building A › Floor 1 › Room 101')).toBeVisible();
-  await expect(page.getByRole('img', { name: 'Photo 1' }).last()).toBeVisible();
+  await expect(page.getByRole('img', { name: 'Photo 1' }).visible()).toHaveCount(1);
 
   await button(page, 'Back').click();
   await button(page, 'Keep draft').click();

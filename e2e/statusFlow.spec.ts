@@ -251,7 +251,7 @@ for (const isOvertaken of [false, true]) {
     }
     await page.getByRole('alert').getByText(CONFLICT).click();
     await expect(shown(page, 'Tightened it')).toBeVisible();
-    await expect(page.getByRole('img', { name: 'Photo 1' }).last()).toBeVisible();
+    await expect(page.getByRole('img', { name: 'Photo 1' }).visible()).toHaveCount(1);
     expect(await types()).toEqual(['created', 'accepted']);
   });
 }
