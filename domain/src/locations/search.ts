@@ -46,7 +46,7 @@ function searchableForm(name: string): string {
 /** Finds nodes whose whole path holds every word of a query, best matches first. */
 export function createLocationSearch({ nodes }: LocationTree): LocationSearch {
   const names = nodes.map(({ location }) => searchableForm(location.name));
-  // One string is scanned several times as fast as a string for each node.
+  // One string is scanned about twice as fast as a string for each node.
   const text = ['', ...names, ''].join(' ');
   let length = 0;
   const ends = Int32Array.from(names, (name) => (length += name.length + 1));
