@@ -1,7 +1,8 @@
-/* React Native's defaults for the web's Box and BareText. `:where` lets any other class win. */
+/*
+ * React Native's defaults for the web's plain tags. `:where` lets any other class win.
+ * None is positioned, as each would get a paint layer: an `absolute` child needs a `relative` parent.
+ */
 :where(.bare-box) {
-  position: relative;
-  z-index: 0;
   display: flex;
   flex-direction: column;
   flex-shrink: 0;
@@ -10,8 +11,22 @@
   min-height: 0;
 }
 
+:where(.bare-button) {
+  align-items: stretch;
+  text-align: start;
+  touch-action: manipulation;
+}
+
+:where(.bare-icon) {
+  flex-shrink: 0;
+  fill: none;
+  stroke: currentColor;
+  stroke-width: 2;
+  stroke-linecap: round;
+  stroke-linejoin: round;
+}
+
 :where(.bare-text) {
-  position: relative;
   text-align: start;
   white-space: pre-wrap;
   overflow-wrap: break-word;

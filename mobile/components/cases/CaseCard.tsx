@@ -3,11 +3,12 @@ import { router } from 'expo-router';
 import Clock from 'lucide-react-native/icons/clock';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { memo, type ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { PathText } from '@/components/locations/PathText';
 import { Badge } from '@/components/ui/Badge';
 import { Box } from '@/components/ui/Box';
 import { Fact } from '@/components/ui/Fact';
+import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 import { uploadStateOf } from '@/components/unsent/uploadState';
 import { useMemberState } from '@/contexts/MemberContext';
@@ -40,7 +41,7 @@ export const CaseCard = memo(function CaseCard({
     <Box className="flex-row overflow-hidden rounded-card border border-line bg-card">
       <View className="w-1" style={{ backgroundColor: STATUS_ACCENTS[status] }} />
       <Box className="flex-1">
-        <Pressable
+        <Tappable
           role="button"
           onPress={() => router.push(`/cases/${id}`)}
           className="gap-2 p-4 active:bg-quiet"
@@ -58,7 +59,7 @@ export const CaseCard = memo(function CaseCard({
             {children}
             {upload && <Badge {...upload} />}
           </Box>
-        </Pressable>
+        </Tappable>
         {footer && <Box className="px-4 pb-4">{footer}</Box>}
       </Box>
     </Box>

@@ -1,9 +1,9 @@
 import { lineageOf, type TreeNode } from '@janitorial/domain';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
-import { Pressable } from 'react-native';
 import { Box } from '@/components/ui/Box';
 import { Icon } from '@/components/ui/Icon';
+import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 
 interface BreadcrumbProps {
@@ -19,7 +19,7 @@ export function Breadcrumb({ rootName, branch, onOpen }: BreadcrumbProps): React
       {crumbs.map((crumb) => (
         <Box key={crumb?.location.id ?? ''} className="max-w-full flex-row items-center">
           {crumb && <Icon glyph={ChevronRight} size={14} />}
-          <Pressable
+          <Tappable
             role="button"
             onPress={() => onOpen(crumb)}
             className="min-h-12 min-w-12 shrink justify-center px-1 active:opacity-70"
@@ -27,7 +27,7 @@ export function Breadcrumb({ rootName, branch, onOpen }: BreadcrumbProps): React
             <Text size="secondary" weight="semibold" tone={crumb === branch ? 'ink' : 'blue'}>
               {crumb?.location.name ?? rootName}
             </Text>
-          </Pressable>
+          </Tappable>
         </Box>
       ))}
     </Box>

@@ -49,7 +49,7 @@ function Finder({
           onFocus={warmUp}
         />
       </Box>
-      <Box className="flex-1">
+      <Box className="relative flex-1">
         {!(isSearching && wasSearching) && (
           <Box aria-hidden={isSearching} className="flex-1">
             <TreeBrowser

@@ -28,7 +28,7 @@ export function Darkroom({ title, onClose, corner, controls, children }: Darkroo
         </Text>
         {corner}
       </Box>
-      <Box className="flex-1 overflow-hidden">{children}</Box>
+      <Box className="relative flex-1 overflow-hidden">{children}</Box>
       <Box className="min-h-16 flex-row flex-wrap items-center justify-evenly gap-2 p-4">
         {controls}
       </Box>

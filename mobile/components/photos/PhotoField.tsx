@@ -4,13 +4,13 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Trash from 'lucide-react-native/icons/trash';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactNode } from 'react';
-import { Pressable } from 'react-native';
 import { Box } from '@/components/ui/Box';
 import { Button } from '@/components/ui/Button';
 import { Spinner } from '@/components/ui/EmptyState';
 import { Icon } from '@/components/ui/Icon';
 import { FailureNotice } from '@/components/ui/Notice';
 import { Overlay } from '@/components/ui/Overlay';
+import { Tappable } from '@/components/ui/Tappable';
 import { useWording } from '@/contexts/WordingContext';
 import type { PhotoIntake } from '@/hooks/usePhotoIntake';
 import { THUMBNAIL_BOX, Thumbnail } from './Thumbnail';
@@ -47,13 +47,13 @@ export function PhotoField({
       {photos.length + preparingCount > 0 && (
         <Box className="flex-row flex-wrap gap-2">
           {photos.map((photo, index) => (
-            <Box key={photo.id}>
+            <Box key={photo.id} className="relative">
               <Thumbnail
                 photo={photo}
                 index={index}
                 onPress={() => setLayer({ kind: 'preview', index })}
               />
-              <Pressable
+              <Tappable
                 role="button"
                 aria-label={t('photos.remove')}
                 onPress={() => intake.remove(photo.id)}
@@ -62,7 +62,7 @@ export function PhotoField({
                 <Box className="rounded-full bg-black p-1">
                   <Icon glyph={X} size={16} tone="white" />
                 </Box>
-              </Pressable>
+              </Tappable>
             </Box>
           ))}
           {preparingCount > 0 && (

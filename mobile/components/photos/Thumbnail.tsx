@@ -1,14 +1,15 @@
 import { Image } from 'expo-image';
 import ImageOff from 'lucide-react-native/icons/image-off';
 import type { ReactNode } from 'react';
-import { Pressable, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Spinner } from '@/components/ui/EmptyState';
 import { Icon } from '@/components/ui/Icon';
+import { Tappable } from '@/components/ui/Tappable';
 import { useWording } from '@/contexts/WordingContext';
 import { usePhotoUri, type PhotoSource } from '@/hooks/usePhotoUri';
 
 export const THUMBNAIL_BOX =
-  'h-24 w-24 items-center justify-center overflow-hidden rounded-card bg-quiet';
+  'relative h-24 w-24 items-center justify-center overflow-hidden rounded-card bg-quiet';
 
 export function Thumbnail({
   photo,
@@ -23,7 +24,7 @@ export function Thumbnail({
   const uri = usePhotoUri(photo, 'thumb');
   const label = t('photos.numbered', { number: index + 1 });
   return (
-    <Pressable
+    <Tappable
       role="button"
       aria-label={label}
       onPress={() => onPress()}
@@ -41,6 +42,6 @@ export function Thumbnail({
           style={StyleSheet.absoluteFill}
         />
       )}
-    </Pressable>
+    </Tappable>
   );
 }

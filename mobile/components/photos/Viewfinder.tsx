@@ -4,10 +4,10 @@ import Flashlight from 'lucide-react-native/icons/flashlight';
 import FlashlightOff from 'lucide-react-native/icons/flashlight-off';
 import Images from 'lucide-react-native/icons/images';
 import { useCallback, useEffect, useRef, useState, type ReactNode } from 'react';
-import { Pressable } from 'react-native';
 import { Box } from '@/components/ui/Box';
 import { IconButton } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 import { useWording } from '@/contexts/WordingContext';
 import { useTask } from '@/hooks/useTask';
@@ -69,7 +69,7 @@ export function Viewfinder({ onPicture, onLibrary, onClose }: ViewfinderProps): 
             look="overPhoto"
             onPress={onLibrary}
           />
-          <Pressable
+          <Tappable
             role="button"
             aria-label={t('photos.shutter')}
             disabled={stage !== 'ready'}
@@ -77,7 +77,7 @@ export function Viewfinder({ onPicture, onLibrary, onClose }: ViewfinderProps): 
             className={`h-20 w-20 rounded-full border-4 border-white p-1 active:opacity-70 ${stage === 'ready' && !shot.isBusy ? '' : 'opacity-50'}`}
           >
             <Box className="flex-1 rounded-full bg-white" />
-          </Pressable>
+          </Tappable>
           <IconButton
             label={t('photos.torch')}
             icon={isTorchOn ? Flashlight : FlashlightOff}

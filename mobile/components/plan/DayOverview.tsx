@@ -2,7 +2,6 @@ import { STATUSES } from '@janitorial/domain';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { useState, type ReactNode } from 'react';
-import { Pressable } from 'react-native';
 import { DayChips } from '@/components/actions/ScheduleFields';
 import { OfflineBanner } from '@/components/cases/OfflineBanner';
 import { CardList } from '@/components/management/CardList';
@@ -12,6 +11,7 @@ import { Spinner } from '@/components/ui/EmptyState';
 import { Icon } from '@/components/ui/Icon';
 import { FailureNotice } from '@/components/ui/Notice';
 import { Row } from '@/components/ui/Row';
+import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 import { useWording } from '@/contexts/WordingContext';
 import { useNow } from '@/hooks/useNow';
@@ -63,13 +63,13 @@ function LoadRow({
   );
   return (
     <>
-      <Pressable role="button" aria-expanded={isOpen} onPress={onPress} className="active:bg-quiet">
+      <Tappable role="button" aria-expanded={isOpen} onPress={onPress} className="active:bg-quiet">
         <Row
           {...row}
           subtitle={totals}
           trailing={<Icon glyph={isOpen ? ChevronUp : ChevronDown} />}
         />
-      </Pressable>
+      </Tappable>
       {isOpen && <DayCases assignee={person.id} day={day} />}
     </>
   );

@@ -1,6 +1,7 @@
 import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
-import { Pressable, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { Tappable } from '@/components/ui/Tappable';
 import { useWording } from '@/contexts/WordingContext';
 import { usePhotoUri } from '@/hooks/usePhotoUri';
 import type { LocalPhoto } from '@/services/photos/localPhotos';
@@ -29,13 +30,13 @@ export function PhotoPeek({
   const latest = photos.at(-1);
   if (!latest) return null;
   return (
-    <Pressable
+    <Tappable
       role="button"
       aria-label={t('photos.attached', { count: photos.length })}
       onPress={() => onPress()}
-      className="h-12 w-12 overflow-hidden rounded-card bg-quiet active:opacity-70"
+      className="relative h-12 w-12 overflow-hidden rounded-card bg-quiet active:opacity-70"
     >
       <Picture key={latest.id} photo={latest} />
-    </Pressable>
+    </Tappable>
   );
 }

@@ -5,11 +5,11 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
 import { memo, type ReactNode } from 'react';
-import { Pressable } from 'react-native';
 import { Badge } from '@/components/ui/Badge';
 import { Box } from '@/components/ui/Box';
 import { IconButton } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
+import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 import { useWording } from '@/contexts/WordingContext';
 
@@ -42,7 +42,7 @@ export const NodeRow = memo(function NodeRow({
 
   return (
     <Box className="flex-row flex-wrap items-center justify-end border-b border-line">
-      <Pressable
+      <Tappable
         role="button"
         aria-expanded={unfolds ? isOpen : undefined}
         onPress={() => (unfolds ? onToggle(node, !isOpen) : onEdit(node))}
@@ -61,7 +61,7 @@ export const NodeRow = memo(function NodeRow({
           )}
           {archived && <Badge label={t('manage.archived')} tint="soft" />}
         </Box>
-      </Pressable>
+      </Tappable>
       {onAddInside && !isHidden && (
         <IconButton
           look="plain"

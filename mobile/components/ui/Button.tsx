@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { ActivityIndicator, Pressable } from 'react-native';
+import { ActivityIndicator } from 'react-native';
 import { usePalette } from '@/contexts/AppearanceContext';
 import { Icon, type Glyph } from './Icon';
+import { Tappable } from './Tappable';
 import { Text } from './Text';
 
 const LOOKS = {
@@ -37,7 +38,7 @@ export function Button({
   const { box, tone } = LOOKS[look];
   const palette = usePalette();
   return (
-    <Pressable
+    <Tappable
       role="button"
       aria-label={label}
       aria-busy={isBusy}
@@ -53,7 +54,7 @@ export function Button({
       <Text weight="semibold" tone={tone} className="shrink text-center">
         {label}
       </Text>
-    </Pressable>
+    </Tappable>
   );
 }
 
@@ -87,7 +88,7 @@ export function IconButton({
   const { box, tone } = ROUND_LOOKS[look];
   const palette = usePalette();
   return (
-    <Pressable
+    <Tappable
       role={isOn === undefined ? 'button' : 'switch'}
       aria-label={label}
       aria-checked={isOn}
@@ -99,6 +100,6 @@ export function IconButton({
       ) : (
         <Icon glyph={icon} size={24} tone={tone} />
       )}
-    </Pressable>
+    </Tappable>
   );
 }

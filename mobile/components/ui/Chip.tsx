@@ -1,8 +1,9 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import type { ReactNode } from 'react';
-import { Pressable, ScrollView } from 'react-native';
+import { ScrollView } from 'react-native';
 import { Box } from './Box';
 import { Icon, type Glyph } from './Icon';
+import { Tappable } from './Tappable';
 import { Text } from './Text';
 
 export interface ChipProps {
@@ -18,7 +19,7 @@ export function Chip({ label, onPress, isChosen = false, icon, opensSheet }: Chi
   const tone = isChosen ? 'white' : 'soft';
   return (
     // The target is taller than the pill that is drawn.
-    <Pressable
+    <Tappable
       role={opensSheet ? 'button' : 'radio'}
       aria-checked={opensSheet ? undefined : isChosen}
       onPress={() => onPress()}
@@ -33,7 +34,7 @@ export function Chip({ label, onPress, isChosen = false, icon, opensSheet }: Chi
         </Text>
         {opensSheet && <Icon glyph={ChevronDown} size={16} tone={tone} />}
       </Box>
-    </Pressable>
+    </Tappable>
   );
 }
 

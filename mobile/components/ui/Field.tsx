@@ -65,7 +65,7 @@ export function SearchField({
 >): ReactNode {
   const palette = usePalette();
   return (
-    <Box className="justify-center">
+    <Box className="relative justify-center">
       <TextInput
         aria-label={label}
         placeholder={label}

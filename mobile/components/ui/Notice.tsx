@@ -1,11 +1,11 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactNode } from 'react';
-import { Pressable } from 'react-native';
 import { useWording } from '@/contexts/WordingContext';
 import type { FailureCode } from '@/services/api/failure';
 import { TINTS, type Tint } from './Badge';
 import { Box } from './Box';
 import { Icon, type Glyph } from './Icon';
+import { Tappable } from './Tappable';
 import { Text } from './Text';
 
 export interface NoticeProps {
@@ -38,7 +38,7 @@ export function Notice({ message, detail, icon, tint, action }: NoticeProps): Re
         </Box>
       </Box>
       {action && (
-        <Pressable
+        <Tappable
           role="button"
           onPress={() => action.onPress()}
           className="min-h-12 min-w-12 max-w-full justify-center px-1 active:opacity-70"
@@ -46,7 +46,7 @@ export function Notice({ message, detail, icon, tint, action }: NoticeProps): Re
           <Text size="secondary" weight="bold" tone={tint} className="underline">
             {action.label}
           </Text>
-        </Pressable>
+        </Tappable>
       )}
     </Box>
   );

@@ -1,9 +1,9 @@
 import Check from 'lucide-react-native/icons/check';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
-import { Pressable } from 'react-native';
 import { Box } from './Box';
 import { Icon, type Glyph } from './Icon';
+import { Tappable } from './Tappable';
 import { Text, type TextTone } from './Text';
 
 export interface RowProps {
@@ -58,7 +58,7 @@ export function Row({
   );
   if (!onPress) return <Box className={box}>{content}</Box>;
   return (
-    <Pressable
+    <Tappable
       role={role}
       aria-label={label}
       aria-checked={role === 'button' ? undefined : Boolean(isChosen)}
@@ -66,6 +66,6 @@ export function Row({
       className={`${box} active:bg-quiet`}
     >
       {content}
-    </Pressable>
+    </Tappable>
   );
 }

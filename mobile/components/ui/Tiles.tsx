@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { Pressable } from 'react-native';
 import { Box } from './Box';
 import { Icon, type Glyph } from './Icon';
+import { Tappable } from './Tappable';
 import { Text } from './Text';
 
 export interface Tile<Value> {
@@ -37,7 +37,7 @@ export function Tiles<Value extends string>({
         const isChosen = tile.value === value;
         const { box, tone } = LOOKS[isChosen ? (tile.isAlarming ? 'alarming' : 'chosen') : 'idle'];
         return (
-          <Pressable
+          <Tappable
             key={tile.value}
             role="radio"
             aria-checked={isChosen}
@@ -48,7 +48,7 @@ export function Tiles<Value extends string>({
             <Text size="secondary" weight={isChosen ? 'semibold' : 'medium'} tone={tone}>
               {tile.label}
             </Text>
-          </Pressable>
+          </Tappable>
         );
       })}
     </Box>

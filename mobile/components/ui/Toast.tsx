@@ -1,11 +1,12 @@
 import X from 'lucide-react-native/icons/x';
 import { useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo, Pressable, View } from 'react-native';
+import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useWording } from '@/contexts/WordingContext';
 import { Box } from './Box';
 import { IconButton } from './Button';
 import { Icon, type Glyph } from './Icon';
+import { Tappable } from './Tappable';
 import { Text, type TextTone } from './Text';
 
 // A toast sits below the header, so that it never covers Back.
@@ -41,7 +42,7 @@ export function Toast({
         className="w-full max-w-column flex-row items-center rounded-group border-2 border-primary bg-card pr-1"
         style={{ boxShadow: '0 4px 16px #00000040' }}
       >
-        <Pressable
+        <Tappable
           role="button"
           onPress={() => {
             onClose();
@@ -58,7 +59,7 @@ export function Toast({
               </Text>
             )}
           </Box>
-        </Pressable>
+        </Tappable>
         <IconButton label={t('common.close')} icon={X} look="plain" onPress={onClose} />
       </View>
     </View>

@@ -2,9 +2,9 @@ import { router } from 'expo-router';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import { useDeferredValue, type ReactNode } from 'react';
-import { Pressable } from 'react-native';
 import { TINTS } from '@/components/ui/Badge';
 import { Icon } from '@/components/ui/Icon';
+import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 import { useMemberState } from '@/contexts/MemberContext';
 import { useWording } from '@/contexts/WordingContext';
@@ -18,7 +18,7 @@ export function UnsentCount(): ReactNode {
   if (count === 0) return null;
   const tint = hasStuck ? 'red' : 'amber';
   return (
-    <Pressable
+    <Tappable
       role="button"
       aria-label={t('unsent.count', { count })}
       onPress={() => router.navigate('/unsent')}
@@ -28,6 +28,6 @@ export function UnsentCount(): ReactNode {
       <Text weight="semibold" tone={tint}>
         {count}
       </Text>
-    </Pressable>
+    </Tappable>
   );
 }
