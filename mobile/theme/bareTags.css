@@ -1,6 +1,6 @@
 /*
  * React Native's defaults for the web's plain tags. `:where` lets any other class win.
- * None is positioned, as each would get a paint layer: an `absolute` child needs a `relative` parent.
+ * A box is not positioned, which would cost a paint layer: an `absolute` child needs `relative` on it.
  */
 :where(.bare-box) {
   display: flex;
@@ -11,7 +11,10 @@
   min-height: 0;
 }
 
+/* It has its layer from the start, as getting one for its pressed look would lay the page out. */
 :where(.bare-button) {
+  position: relative;
+  z-index: 0;
   align-items: stretch;
   text-align: start;
   touch-action: manipulation;

@@ -3,7 +3,6 @@ import { router } from 'expo-router';
 import Clock from 'lucide-react-native/icons/clock';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { memo, type ReactNode } from 'react';
-import { View } from 'react-native';
 import { PathText } from '@/components/locations/PathText';
 import { Badge } from '@/components/ui/Badge';
 import { Box } from '@/components/ui/Box';
@@ -39,7 +38,7 @@ export const CaseCard = memo(function CaseCard({
 
   return (
     <Box className="flex-row overflow-hidden rounded-card border border-line bg-card">
-      <View className="w-1" style={{ backgroundColor: STATUS_ACCENTS[status] }} />
+      <Box className="w-1" style={{ backgroundColor: STATUS_ACCENTS[status] }} />
       <Box className="flex-1">
         <Tappable
           role="button"

@@ -1,9 +1,9 @@
 import type { TreeNode } from '@janitorial/domain';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { memo, useDeferredValue, useEffect, useRef, type ReactNode } from 'react';
-import { ScrollView } from 'react-native';
 import { Box } from '@/components/ui/Box';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { Scroller, type ScrollerHandle } from '@/components/ui/Scroller';
 import { Text } from '@/components/ui/Text';
 import { useWording } from '@/contexts/WordingContext';
 import { PathRow, type NodeChoice } from './PathRow';
@@ -38,21 +38,15 @@ const LesserMatches = memo(function LesserMatches({
 /** The top rows are built before the search, so a keystroke only fills them in. The rest follow. */
 export function MatchList({ matches, ...choice }: MatchListProps): ReactNode {
   const { t } = useWording();
-  const list = useRef<ScrollView>(null);
-  const isScrolled = useRef(false);
+  const list = useRef<ScrollerHandle>(null);
   const settledMatches = useDeferredValue(matches);
 
   useEffect(() => {
-    if (isScrolled.current) list.current?.scrollTo({ y: 0, animated: false });
+    list.current?.toTop();
   }, [matches]);
 
   return (
-    <ScrollView
-      ref={list}
-      keyboardShouldPersistTaps="handled"
-      scrollEventThrottle={16}
-      onScroll={({ nativeEvent }) => (isScrolled.current = nativeEvent.contentOffset.y > 0)}
-    >
+    <Scroller ref={list} contentClassName="">
       {TOP_RANKS.map((rank) => (
         <PathRow key={rank} node={matches?.[rank]} {...choice} />
       ))}
@@ -66,6 +60,6 @@ export function MatchList({ matches, ...choice }: MatchListProps): ReactNode {
           hint={t('locations.noMatchHint')}
         />
       )}
-    </ScrollView>
+    </Scroller>
   );
 }

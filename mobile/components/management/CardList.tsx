@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { FlatList } from 'react-native';
+import { FlatList, View } from 'react-native';
 import { Box } from '@/components/ui/Box';
 
 interface CardListProps<Item> {
@@ -41,7 +41,7 @@ export function CardList<Item>({
       keyboardShouldPersistTaps="handled"
       contentContainerClassName="grow px-5 pb-4"
       ListHeaderComponent={<Box className="gap-2 pb-2 pt-1">{header}</Box>}
-      ListEmptyComponent={<Box className="grow">{empty}</Box>}
+      ListEmptyComponent={<View className="grow">{empty}</View>}
       ListFooterComponent={<>{footer}</>}
     />
   );

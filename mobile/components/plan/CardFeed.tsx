@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { FlatList } from 'react-native';
+import { FlatList, View } from 'react-native';
 import { OfflineBanner } from '@/components/cases/OfflineBanner';
 import { Box } from '@/components/ui/Box';
 import { Spinner } from '@/components/ui/EmptyState';
@@ -43,7 +43,7 @@ export function CardFeed<Item>({
         onEndReached={loadMore}
         contentContainerClassName="grow gap-3 px-5 pb-4 pt-2"
         ListEmptyComponent={
-          <Box className="grow">{isLoading ? <Spinner /> : !failure && empty}</Box>
+          <View className="grow">{isLoading ? <Spinner /> : !failure && empty}</View>
         }
         ListFooterComponent={hasMore && !failure ? <Spinner /> : null}
       />

@@ -1,5 +1,5 @@
 import { DarkTheme, DefaultTheme, ThemeProvider } from '@react-navigation/native';
-import { SplashScreen, Stack } from 'expo-router';
+import { Slot, SplashScreen } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useMemo, useState, type ReactNode } from 'react';
 import { AccountProvider, useAccountState } from '@/contexts/AccountContext';
@@ -18,7 +18,7 @@ inBackground(SplashScreen.preventAutoHideAsync());
 // If they fail, the system's font is used.
 const fontsSettled = loadFonts().catch(() => undefined);
 
-function RootStack({ hasStartFailed }: { hasStartFailed: boolean }): ReactNode {
+function Start({ hasStartFailed }: { hasStartFailed: boolean }): ReactNode {
   const palette = usePalette();
   const [hasFonts, setHasFonts] = useState(false);
   useEffect(() => void fontsSettled.then(() => setHasFonts(true)), []);
@@ -38,12 +38,7 @@ function RootStack({ hasStartFailed }: { hasStartFailed: boolean }): ReactNode {
   return (
     <ThemeProvider value={theme}>
       <StatusBar style="auto" />
-      {isShown &&
-        (isReady ? (
-          <Stack screenOptions={{ headerShown: false, animation: 'none' }} />
-        ) : (
-          <NoStoragePage />
-        ))}
+      {isShown && (isReady ? <Slot /> : <NoStoragePage />)}
     </ThemeProvider>
   );
 }
@@ -65,7 +60,7 @@ export function AppRoot(): ReactNode {
       <AccountProvider account={account}>
         <WordingProvider>
           <ToastProvider>
-            <RootStack hasStartFailed={hasStartFailed} />
+            <Start hasStartFailed={hasStartFailed} />
           </ToastProvider>
         </WordingProvider>
       </AccountProvider>

@@ -1,4 +1,4 @@
-import { Redirect, Stack, router, usePathname } from 'expo-router';
+import { Redirect, router, usePathname } from 'expo-router';
 import { useEffect, useState, type ReactNode } from 'react';
 import { StuckAlert } from '@/components/unsent/StuckAlert';
 import { useAccountState } from '@/contexts/AccountContext';
@@ -6,6 +6,7 @@ import { MemberProvider } from '@/contexts/MemberContext';
 import { useLiveSession } from '@/hooks/useLiveSession';
 import { askForLastingStorage } from '@/services/offlineShell';
 import { rememberDestination, takeDestination } from './destination';
+import { ScreenStack } from './ScreenStack';
 
 function Background({ token }: { token: string }): ReactNode {
   useLiveSession(token);
@@ -36,7 +37,7 @@ export function MemberStack(): ReactNode {
 
   return (
     <MemberProvider key={workspace.memberId} me={me} member={me.member} workspace={workspace}>
-      <Stack screenOptions={{ headerShown: false }} />
+      <ScreenStack />
       <Background token={token} />
     </MemberProvider>
   );

@@ -1,14 +1,18 @@
-import type { JSXElementConstructor, ReactNode } from 'react';
+import type { JSXElementConstructor, ReactNode, Ref } from 'react';
 import { View } from 'react-native';
+
+type Spacing = 'marginTop' | `padding${'Top' | 'Bottom' | 'Left' | 'Right'}`;
 
 export interface BoxProps {
   className?: string;
   children?: ReactNode;
-  role?: 'alert' | 'status' | 'radiogroup' | 'list' | 'listitem';
+  style?: { [Side in Spacing]?: number } & { backgroundColor?: string };
+  ref?: Ref<View>;
+  role?: 'main' | 'alert' | 'status' | 'radiogroup' | 'list' | 'listitem';
   'aria-label'?: string;
   'aria-live'?: 'polite';
   'aria-hidden'?: boolean;
 }
 
-/** A view that only lays out its children. Use `View` for a ref, a style or events. */
+/** A view that only lays out its children. Use `View` for events, and where a list adds a style. */
 export const Box: JSXElementConstructor<BoxProps> = View;

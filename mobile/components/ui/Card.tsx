@@ -1,5 +1,5 @@
 import type { ReactNode, Ref } from 'react';
-import { View } from 'react-native';
+import type { View } from 'react-native';
 import { Box } from './Box';
 import { Heading, Text } from './Text';
 
@@ -11,14 +11,14 @@ interface CardProps {
 
 export function Card({ title, children, ref }: CardProps): ReactNode {
   return (
-    <View ref={ref} className="gap-3 rounded-card border border-line bg-card p-4">
+    <Box ref={ref} className="gap-3 rounded-card border border-line bg-card p-4">
       {title && (
         <Heading size="body" weight="semibold">
           {title}
         </Heading>
       )}
       {children}
-    </View>
+    </Box>
   );
 }
 

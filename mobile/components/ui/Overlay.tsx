@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Platform, View } from 'react-native';
+import { Modal, Platform, View } from 'react-native';
 import { AppearanceProvider } from '@/contexts/AppearanceContext';
+import { KeyboardRoom } from './KeyboardRoom';
 
 interface OverlayProps {
   label: string;
@@ -28,11 +29,11 @@ export function Overlay({ label, onClose, className, children }: OverlayProps): 
           onResponderRelease={onClose}
           className="absolute inset-0 bg-scrim"
         />
-        <KeyboardAvoidingView behavior="padding" pointerEvents="box-none" style={{ flex: 1 }}>
+        <KeyboardRoom>
           <View pointerEvents="box-none" className={`flex-1 ${className}`}>
             {children}
           </View>
-        </KeyboardAvoidingView>
+        </KeyboardRoom>
       </AppearanceProvider>
     </Modal>
   );

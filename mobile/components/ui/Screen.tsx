@@ -2,11 +2,11 @@ import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { router } from 'expo-router';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import { use, type ReactNode } from 'react';
-import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useWording } from '@/contexts/WordingContext';
 import { Box } from './Box';
 import { IconButton } from './Button';
+import { KeyboardRoom } from './KeyboardRoom';
 import { Text } from './Text';
 
 interface ScreenProps {
@@ -35,14 +35,13 @@ export function Screen({ title, hasBack, actions, footer, children }: ScreenProp
   const { top, bottom, left, right } = useSafeAreaInsets();
   const isAboveTabs = use(BottomTabBarHeightContext) !== undefined;
   return (
-    <View
+    <Box
       role="main"
       className="flex-1 bg-page"
       style={{ paddingBottom: isAboveTabs ? 0 : bottom, paddingLeft: left, paddingRight: right }}
     >
-      {/* Android draws edge to edge, so it no longer makes room for the keyboard by itself. */}
-      <KeyboardAvoidingView behavior="padding" style={{ flex: 1, paddingTop: top }}>
-        <Box className="w-full max-w-column flex-1 self-center">
+      <KeyboardRoom>
+        <Box className="w-full max-w-column flex-1 self-center" style={{ paddingTop: top }}>
           {title && (
             <Box className="min-h-16 flex-row items-center gap-3 px-5 py-2">
               {hasBack && <IconButton label={t('common.back')} icon={ArrowLeft} onPress={goBack} />}
@@ -61,7 +60,7 @@ export function Screen({ title, hasBack, actions, footer, children }: ScreenProp
           <Box className="flex-1">{children}</Box>
           {footer && <Footer>{footer}</Footer>}
         </Box>
-      </KeyboardAvoidingView>
-    </View>
+      </KeyboardRoom>
+    </Box>
   );
 }

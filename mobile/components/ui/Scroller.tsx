@@ -1,5 +1,6 @@
 import { useEffect, useImperativeHandle, useRef, type ReactNode, type Ref } from 'react';
 import { Keyboard, ScrollView, TextInput, View, type NativeMethods } from 'react-native';
+import { PAGE_CONTENT } from './scrollerContent';
 
 const MARGIN = 40;
 
@@ -9,14 +10,20 @@ export interface ScrollerHandle {
   toTop(): void;
 }
 
-interface ScrollerProps {
+export interface ScrollerProps {
   children: ReactNode;
   className?: string;
+  contentClassName?: string;
   ref?: Ref<ScrollerHandle>;
 }
 
 /** Stacked content that scrolls, and keeps the focused field above the keyboard. */
-export function Scroller({ children, className = 'grow', ref }: ScrollerProps): ReactNode {
+export function Scroller({
+  children,
+  className = 'grow',
+  contentClassName = PAGE_CONTENT,
+  ref,
+}: ScrollerProps): ReactNode {
   const frame = useRef<View>(null);
   const scrollView = useRef<ScrollView>(null);
   const offset = useRef(0);
@@ -31,7 +38,10 @@ export function Scroller({ children, className = 'grow', ref }: ScrollerProps): 
           scrollView.current?.scrollTo({ y: Math.max(0, offset.current + distance) });
       }),
     );
-  useImperativeHandle(ref, () => ({ reveal, toTop: () => scrollView.current?.scrollTo({ y: 0 }) }));
+  useImperativeHandle(ref, () => ({
+    reveal,
+    toTop: () => scrollView.current?.scrollTo({ y: 0, animated: false }),
+  }));
 
   useEffect(() => {
     const subscription = Keyboard.addListener('keyboardDidShow', () =>
@@ -44,11 +54,10 @@ export function Scroller({ children, className = 'grow', ref }: ScrollerProps): 
     <View ref={frame} collapsable={false} className={`shrink ${className}`}>
       <ScrollView
         ref={scrollView}
-        tabIndex={0}
         keyboardShouldPersistTaps="handled"
         scrollEventThrottle={16}
         onScroll={({ nativeEvent }) => (offset.current = nativeEvent.contentOffset.y)}
-        contentContainerClassName="grow gap-3 px-5 pb-4 pt-1"
+        contentContainerClassName={contentClassName}
       >
         {children}
       </ScrollView>

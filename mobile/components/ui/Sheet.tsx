@@ -1,6 +1,5 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useWording } from '@/contexts/WordingContext';
 import { Box } from './Box';
@@ -23,7 +22,7 @@ export function Sheet({ title, onClose, isTall, footer, children }: SheetProps):
   const { top, bottom } = useSafeAreaInsets();
   return (
     <Overlay label={title} onClose={onClose} className="items-center justify-end">
-      <View
+      <Box
         className={`w-full max-w-column shrink overflow-hidden rounded-t-sheet bg-card ${isTall ? 'flex-1' : ''}`}
         style={{ marginTop: top + 56, paddingBottom: bottom }}
       >
@@ -35,7 +34,7 @@ export function Sheet({ title, onClose, isTall, footer, children }: SheetProps):
         </Box>
         {children}
         {footer && <Footer>{footer}</Footer>}
-      </View>
+      </Box>
     </Overlay>
   );
 }

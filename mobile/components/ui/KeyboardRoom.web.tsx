@@ -1,0 +1,2 @@
+// The browser makes room by itself.
+export { Fragment as KeyboardRoom } from 'react';
