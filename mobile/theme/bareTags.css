@@ -11,13 +11,15 @@
   min-height: 0;
 }
 
-/* It has its layer from the start, as getting one for its pressed look would lay the page out. */
 :where(.bare-button) {
-  position: relative;
-  z-index: 0;
   align-items: stretch;
   text-align: start;
   touch-action: manipulation;
+}
+
+/* Getting a layer only when it is pressed would lay the page out. */
+:where(.bare-button.active\:opacity-70) {
+  isolation: isolate;
 }
 
 :where(.bare-icon) {
@@ -30,6 +32,7 @@
 }
 
 :where(.bare-text) {
+  display: block;
   text-align: start;
   white-space: pre-wrap;
   overflow-wrap: break-word;

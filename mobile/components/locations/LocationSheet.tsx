@@ -1,7 +1,8 @@
 import type { TreeNode } from '@janitorial/domain';
-import { useCallback, useDeferredValue, useMemo, useState, type ReactNode } from 'react';
+import { memo, useCallback, useDeferredValue, useMemo, useState, type ReactNode } from 'react';
 import { Box } from '@/components/ui/Box';
 import { SearchField } from '@/components/ui/Field';
+import { Pane } from '@/components/ui/Pane';
 import { Sheet } from '@/components/ui/Sheet';
 import { useWording } from '@/contexts/WordingContext';
 import type { SiteTree } from '@/services/sites/siteTrees';
@@ -18,13 +19,30 @@ interface LocationSheetProps extends NodeChoice {
   onClose(): void;
 }
 
+/** It keeps its own text, so that a keystroke draws only the matches. */
+const QueryField = memo(function QueryField({
+  tree,
+  onChange,
+}: {
+  tree: SiteTree;
+  onChange(query: string): void;
+}): ReactNode {
+  const { t } = useWording();
+  // In a browser the first searches of a large tree take several times as long as later ones.
+  const warmUp = (): void => WARM_UP_QUERIES.forEach((trial) => tree.search(trial, MATCHES_SHOWN));
+  return (
+    <Box className="px-4 pb-2">
+      <SearchField label={t('locations.search')} onChangeText={onChange} onFocus={warmUp} />
+    </Box>
+  );
+});
+
 function Finder({
   siteName,
   tree,
   recents,
   ...choice
 }: Omit<LocationSheetProps, 'onClose'>): ReactNode {
-  const { t } = useWording();
   const [query, setQuery] = useState('');
   const [branchId, setBranchId] = useState<string | null>(null);
   const open = useCallback((node: TreeNode | null) => setBranchId(node?.location.id ?? null), []);
@@ -32,40 +50,29 @@ function Finder({
     () => (query.trim() ? tree.search(query, MATCHES_SHOWN) : null),
     [tree, query],
   );
-  // In a browser the first searches of a large tree take several times as long as later ones.
-  const warmUp = (): void => WARM_UP_QUERIES.forEach((trial) => tree.search(trial, MATCHES_SHOWN));
   const isSearching = matches !== null;
-  // Neither the opening nor the first keystroke waits for the list that it does not show.
+  // The opening does not wait for the list that it does not show.
   const isOpened = useDeferredValue(true, false);
-  const wasSearching = useDeferredValue(isSearching);
 
   return (
     <>
-      <Box className="px-4 pb-2">
-        <SearchField
-          label={t('locations.search')}
-          value={query}
-          onChangeText={setQuery}
-          onFocus={warmUp}
-        />
-      </Box>
+      <QueryField tree={tree} onChange={setQuery} />
       <Box className="relative flex-1">
-        {!(isSearching && wasSearching) && (
-          <Box aria-hidden={isSearching} className="flex-1">
-            <TreeBrowser
-              siteName={siteName}
-              roots={tree.choosable.roots}
-              recents={recents}
-              branch={(branchId && tree.choosable.byId.get(branchId)) || null}
-              onOpen={open}
-              {...choice}
-            />
-          </Box>
+        <Pane isShown={!isSearching}>
+          <TreeBrowser
+            siteName={siteName}
+            roots={tree.choosable.roots}
+            recents={recents}
+            branch={(branchId && tree.choosable.byId.get(branchId)) || null}
+            onOpen={open}
+            {...choice}
+          />
+        </Pane>
+        {(isOpened || isSearching) && (
+          <Pane isShown={isSearching}>
+            <MatchList matches={matches} {...choice} />
+          </Pane>
         )}
-        {/* The matches cover the tree, which is slow to take down. */}
-        <Box className={isSearching ? 'absolute inset-0 bg-card' : 'hidden'}>
-          {(isOpened || isSearching) && <MatchList matches={matches} {...choice} />}
-        </Box>
       </Box>
     </>
   );

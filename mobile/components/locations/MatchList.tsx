@@ -46,9 +46,11 @@ export function MatchList({ matches, ...choice }: MatchListProps): ReactNode {
   }, [matches]);
 
   return (
-    <Scroller ref={list} contentClassName="">
+    <Scroller ref={list} contentClassName="web:block">
       {TOP_RANKS.map((rank) => (
-        <PathRow key={rank} node={matches?.[rank]} {...choice} />
+        <Box key={rank} className={matches && !matches[rank] ? 'hidden' : 'flex'}>
+          <PathRow node={matches?.[rank]} {...choice} />
+        </Box>
       ))}
       <Box className={matches?.[TOP_RANKS.length] ? 'flex' : 'hidden'}>
         <LesserMatches matches={settledMatches} {...choice} />

@@ -1,10 +1,11 @@
 import { joinPath, pathOf, type TreeNode } from '@janitorial/domain';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { memo, type ReactNode } from 'react';
-import { Box } from '@/components/ui/Box';
 import type { Glyph } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Row';
 import { CutAtStart } from './CutAtStart';
+
+const BLANK = '\u00A0';
 
 export interface NodeChoice {
   chosenId: string | null;
@@ -12,7 +13,7 @@ export interface NodeChoice {
 }
 
 interface PathRowProps extends NodeChoice {
-  /** Without one the row waits, blank and hidden. */
+  /** Without one the row is blank, and as tall as it will be. */
   node: TreeNode | undefined;
   icon?: Glyph;
 }
@@ -25,20 +26,18 @@ export const PathRow = memo(function PathRow({
   icon = MapPin,
 }: PathRowProps): ReactNode {
   return (
-    <Box className={node ? 'flex' : 'hidden'}>
-      <Row
-        icon={icon}
-        title={node?.location.name ?? ''}
-        subtitle={
-          <Box className={node?.parent ? 'flex-row' : 'hidden'}>
-            <CutAtStart size="secondary" tone="muted">
-              {node?.parent ? joinPath(pathOf(node)) : ''}
-            </CutAtStart>
-          </Box>
-        }
-        isChosen={node?.location.id === chosenId}
-        onPress={() => node && onChoose(node)}
-      />
-    </Box>
+    <Row
+      icon={icon}
+      title={node?.location.name ?? BLANK}
+      subtitle={
+        node?.parent !== null && (
+          <CutAtStart size="secondary" tone="muted">
+            {node ? joinPath(pathOf(node)) : BLANK}
+          </CutAtStart>
+        )
+      }
+      isChosen={node?.location.id === chosenId}
+      onPress={() => node && onChoose(node)}
+    />
   );
 });

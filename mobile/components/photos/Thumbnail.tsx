@@ -9,7 +9,7 @@ import { useWording } from '@/contexts/WordingContext';
 import { usePhotoUri, type PhotoSource } from '@/hooks/usePhotoUri';
 
 export const THUMBNAIL_BOX =
-  'h-24 w-24 items-center justify-center overflow-hidden rounded-card bg-quiet';
+  'relative h-24 w-24 items-center justify-center overflow-hidden rounded-card bg-quiet';
 
 export function Thumbnail({
   photo,

@@ -34,7 +34,7 @@ export function PhotoPeek({
       role="button"
       aria-label={t('photos.attached', { count: photos.length })}
       onPress={() => onPress()}
-      className="h-12 w-12 overflow-hidden rounded-card bg-quiet active:opacity-70"
+      className="relative h-12 w-12 overflow-hidden rounded-card bg-quiet active:opacity-70"
     >
       <Picture key={latest.id} photo={latest} />
     </Tappable>

@@ -59,9 +59,9 @@ export function Field({ label, error, limit, className = '', ...input }: FieldPr
 export function SearchField({
   label,
   ...input
-}: Pick<
-  FieldProps,
-  'label' | 'value' | 'onChangeText' | 'onFocus' | 'onSubmitEditing'
+}: { label: string } & Pick<
+  TextInputProps,
+  'value' | 'onChangeText' | 'onFocus' | 'onSubmitEditing'
 >): ReactNode {
   const palette = usePalette();
   return (

@@ -39,7 +39,7 @@ export function Row({
   const content = (
     <>
       {icon && <Icon glyph={icon} tone={tone ?? (isChosen ? 'primary' : 'muted')} />}
-      <Box className="flex-1">
+      <Box className="flex-1 web:block">
         <Text weight="medium" tone={tone ?? (isChosen ? 'blue' : 'ink')}>
           {title}
         </Text>
