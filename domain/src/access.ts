@@ -1,4 +1,4 @@
-import type { Case, Member } from './records';
+import type { Case, Member } from './schemas/records';
 
 export type Person = Pick<Member, 'id' | 'orgId' | 'role' | 'siteIds' | 'active'>;
 export type CaseParties = Pick<Case, 'orgId' | 'siteId' | 'reporterId' | 'assigneeId'>;

@@ -1,5 +1,3 @@
-import * as z from 'zod';
-
 /** Every error code of the API, with its HTTP status. */
 export const ERROR_STATUS = {
   invalid_input: 400,
@@ -27,9 +25,3 @@ export const ERROR_STATUS = {
 } as const;
 
 export type ErrorCode = keyof typeof ERROR_STATUS;
-
-export const errorCodeSchema = z.enum(Object.keys(ERROR_STATUS) as ErrorCode[]);
-
-export const errorBodySchema = z.object({
-  error: z.object({ code: errorCodeSchema, message: z.string(), field: z.string().optional() }),
-});

@@ -9,6 +9,6 @@ export * from './locations/importPlan';
 export * from './locations/names';
 export * from './locations/search';
 export * from './locations/tree';
-export * from './records';
-export * from './requests';
+export type * from './schemas';
 export * from './text';
+export * from './vocabulary';

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
-import { caseActionSchema, emailSchema, nameSchema, newCaseSchema } from './requests';
+import { caseActionSchema, emailSchema, nameSchema, newCaseSchema } from './schemas/requests';
 import { cleanText, textLength } from './text';
 
 const id = '7b1f0c52-3f0e-4a55-9d53-0d3c7a1e9b10';

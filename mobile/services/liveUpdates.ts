@@ -1,4 +1,4 @@
-import { caseChangedSchema } from '@janitorial/domain';
+import { caseChangedSchema } from '@janitorial/domain/schemas';
 import { io, type Socket } from 'socket.io-client';
 import type { Account } from './account/account';
 import { inBackground } from './tasks';

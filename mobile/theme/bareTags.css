@@ -38,6 +38,10 @@
   overflow-wrap: break-word;
 }
 
+:where(.bare-text .bare-text) {
+  display: inline;
+}
+
 :where(.bare-one-line) {
   max-width: 100%;
   overflow: hidden;

@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
-import type { Case } from '../records';
-import type { CaseFilter } from '../requests';
+import type { Case } from '../schemas/records';
+import type { CaseFilter } from '../schemas/requests';
 import { matchesFilter, newestFirst } from './filter';
 
 const CASES = [

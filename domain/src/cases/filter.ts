@@ -1,5 +1,5 @@
-import type { Case } from '../records';
-import type { CaseFilter } from '../requests';
+import type { Case } from '../schemas/records';
+import type { CaseFilter } from '../schemas/requests';
 
 /** The filters of `GET /cases`, for cases that are already on the device. */
 export function matchesFilter(subject: Case, filter: CaseFilter): boolean {

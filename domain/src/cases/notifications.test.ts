@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import type { Status } from '../records';
+import type { Status } from '../vocabulary';
 import { noticesFor, type CaseChange, type Notifiable } from './notifications';
 
 const ALL_ON = { urgent: true, assignments: true, status: true, comments: true };

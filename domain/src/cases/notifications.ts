@@ -1,5 +1,6 @@
 import { canReadCase, isEligibleAssignee, type CaseParties, type Person } from '../access';
-import type { Case, CaseEvent, NotificationSwitches, PushKind, Status } from '../records';
+import type { Case, CaseEvent, NotificationSwitches } from '../schemas/records';
+import type { PushKind, Status } from '../vocabulary';
 
 export type Notifiable = Person & { notifications: NotificationSwitches };
 

@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import type { Person } from '../access';
-import { ACTION_TYPES, STATUSES, type ActionType, type Status } from '../records';
-import type { CaseAction } from '../requests';
+import { ACTION_TYPES, STATUSES, type ActionType, type Status } from '../vocabulary';
+import type { CaseAction } from '../schemas/requests';
 import {
   NEW_CASE_PROGRESS,
   applyAction,

@@ -1,16 +1,15 @@
 import { canReadCase, isEligibleAssignee, type CaseParties, type Person } from '../access';
 import type { ErrorCode } from '../errors';
 import { LIMITS } from '../limits';
+import type { Case, CaseEvent } from '../schemas/records';
 import {
   ACTION_TYPES,
   STATUSES,
   UNFINISHED_STATUSES,
   type ActionType,
-  type Case,
-  type CaseEvent,
   type Status,
-} from '../records';
-import type { CaseAction } from '../requests';
+} from '../vocabulary';
+import type { CaseAction } from '../schemas/requests';
 
 /** The fields of a case that the status flow writes. */
 export type CaseProgress = Pick<

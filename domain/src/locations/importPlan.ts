@@ -1,4 +1,4 @@
-import type { Location } from '../records';
+import type { Location } from '../schemas/records';
 import { nameKey } from '../text';
 
 export type PlannedLocation = Pick<Location, 'id' | 'parentId' | 'name' | 'level'>;

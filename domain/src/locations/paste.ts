@@ -1,7 +1,7 @@
 // Reads rows pasted from a spreadsheet into location paths.
 import Papa from 'papaparse';
 import { LIMITS } from '../limits';
-import { nameSchema } from '../requests';
+import { nameSchema } from '../schemas/requests';
 import { cleanText } from '../text';
 import { foldText } from './names';
 

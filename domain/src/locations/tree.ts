@@ -1,4 +1,4 @@
-import type { Location } from '../records';
+import type { Location } from '../schemas/records';
 import { sortNaturally } from './names';
 
 export interface TreeNode {

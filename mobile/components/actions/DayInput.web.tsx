@@ -1,4 +1,4 @@
-import { daySchema } from '@janitorial/domain';
+import { daySchema } from '@janitorial/domain/schemas';
 import { useState, type ReactNode } from 'react';
 import type { DayInputProps } from './DayInput';
 

@@ -1,4 +1,5 @@
-import { caseActionSchema, type ActionType, type CaseAction } from '@janitorial/domain';
+import type { ActionType, CaseAction } from '@janitorial/domain';
+import { caseActionSchema } from '@janitorial/domain/schemas';
 import { useState } from 'react';
 import { useMembership } from '@/contexts/MemberContext';
 import type { ActionFields } from '@/hooks/useQueueAction';

@@ -1,4 +1,5 @@
-import { LIMITS, siteUpdateSchema } from '@janitorial/domain';
+import { LIMITS } from '@janitorial/domain';
+import { siteUpdateSchema } from '@janitorial/domain/schemas';
 import Archive from 'lucide-react-native/icons/archive';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import { useState, type ReactNode } from 'react';

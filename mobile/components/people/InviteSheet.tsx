@@ -1,4 +1,4 @@
-import { newInviteSchema } from '@janitorial/domain';
+import { newInviteSchema } from '@janitorial/domain/schemas';
 import { useState, type ReactNode } from 'react';
 import { EMAIL_INPUT, Field } from '@/components/ui/Field';
 import { FormSheet } from '@/components/ui/FormSheet';

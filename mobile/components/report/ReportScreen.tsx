@@ -1,4 +1,5 @@
-import { LIMITS, PRIORITIES, newCaseSchema } from '@janitorial/domain';
+import { LIMITS, PRIORITIES } from '@janitorial/domain';
+import { newCaseSchema } from '@janitorial/domain/schemas';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { router, useLocalSearchParams } from 'expo-router';
 import FilePen from 'lucide-react-native/icons/file-pen';

@@ -8,6 +8,7 @@ import { ToastProvider } from '@/contexts/ToastContext';
 import { WordingProvider } from '@/contexts/WordingContext';
 import { createAccount, type Account } from '@/services/account/account';
 import { thisDevice } from '@/services/device';
+import { noteFirstScreen } from '@/services/device/firstScreen';
 import { keepAppOnDevice } from '@/services/offlineShell';
 import { inBackground } from '@/services/tasks';
 import { loadFonts } from '@/theme/fonts';
@@ -32,6 +33,7 @@ function Start({ hasStartFailed }: { hasStartFailed: boolean }): ReactNode {
   useEffect(() => {
     if (!isShown) return;
     SplashScreen.hide();
+    noteFirstScreen();
     keepAppOnDevice();
   }, [isShown]);
 

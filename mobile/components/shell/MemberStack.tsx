@@ -1,5 +1,5 @@
 import { Redirect, router, usePathname } from 'expo-router';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useDeferredValue, useEffect, useState, type ReactNode } from 'react';
 import { StuckAlert } from '@/components/unsent/StuckAlert';
 import { useAccountState } from '@/contexts/AccountContext';
 import { MemberProvider } from '@/contexts/MemberContext';
@@ -31,6 +31,7 @@ export function MemberStack(): ReactNode {
   const { session } = useAccountState();
   // The case that one person had open is not where the next should land.
   const [cameSignedOut] = useState(!session);
+  const isDrawn = useDeferredValue(true, false);
   if (!session) return <ToSignIn isNewcomer={cameSignedOut} />;
   const { me, workspace, token } = session;
   if (!workspace || !me.member) return <Redirect href="/welcome" />;
@@ -38,7 +39,7 @@ export function MemberStack(): ReactNode {
   return (
     <MemberProvider key={workspace.memberId} me={me} member={me.member} workspace={workspace}>
       <ScreenStack />
-      <Background token={token} />
+      {isDrawn && <Background token={token} />}
     </MemberProvider>
   );
 }

@@ -1,4 +1,4 @@
-import { requestCodeSchema } from '@janitorial/domain';
+import { requestCodeSchema } from '@janitorial/domain/schemas';
 import { Image } from 'expo-image';
 import { Redirect } from 'expo-router';
 import { useState, type ReactNode } from 'react';

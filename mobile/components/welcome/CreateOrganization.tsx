@@ -1,4 +1,5 @@
-import { LANGUAGES, LIMITS, newOrganizationSchema, type Language } from '@janitorial/domain';
+import { LANGUAGES, LIMITS, type Language } from '@janitorial/domain';
+import { newOrganizationSchema } from '@janitorial/domain/schemas';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import { useRef, useState, type ReactNode } from 'react';
 import type { TextInput } from 'react-native';

@@ -64,7 +64,7 @@ export function createAccount(device: Device): Account {
         onTokenEnded: () => inBackground(inTurn(end, stored.token, true)),
       }));
     state.set({ isReady: true, session, hasExpired });
-    if (session) inBackground(refresh());
+    if (session) inBackground(device.firstScreen.then(refresh));
   }
 
   async function end(token: string, hasExpired: boolean): Promise<void> {

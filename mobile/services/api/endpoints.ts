@@ -1,4 +1,22 @@
-import * as domain from '@janitorial/domain';
+import type * as domain from '@janitorial/domain';
+import {
+  caseDetailSchema,
+  casePageSchema,
+  dayLoadSchema,
+  deletionRequestSchema,
+  foundedSchema,
+  importedSchema,
+  inviteSchema,
+  itemsOf,
+  joinedSchema,
+  locationSchema,
+  meSchema,
+  memberSchema,
+  photoSchema,
+  signedInSchema,
+  siteLoadSchema,
+  siteSchema,
+} from '@janitorial/domain/schemas';
 import type { AxiosResponse } from 'axios';
 import type { ZodType } from 'zod';
 import type { Send } from './http';
@@ -16,14 +34,11 @@ function json<Result>(
 }
 
 function items<Item>(schema: ZodType<Item>): Reader<Item[]> {
-  const read = json(domain.itemsOf(schema));
+  const read = json(itemsOf(schema));
   return (response) => read(response)?.items;
 }
 
 const noContent: Reader<null> = ({ status }) => (status === 204 ? null : undefined);
-const readSites = items(domain.siteSchema);
-const readLocations = items(domain.locationSchema);
-const readMembers = items(domain.memberSchema);
 
 export interface TaggedLocations {
   etag: string | null;
@@ -54,21 +69,21 @@ export function createApi(send: Send) {
     health: () => get('/health', ({ data }) => (data?.status === 'ok' ? null : undefined)),
     requestCode: (email: string) => post('/auth/request-code', noContent, { email }),
     verifyCode: (email: string, code: string) =>
-      post('/auth/verify', json(domain.signedInSchema), { email, code }),
+      post('/auth/verify', json(signedInSchema), { email, code }),
     signOut: () => post('/auth/sign-out', noContent),
 
-    me: () => get('/me', json(domain.meSchema)),
-    updateProfile: (update: domain.ProfileUpdate) => put('/me', json(domain.memberSchema), update),
+    me: () => get('/me', json(meSchema)),
+    updateProfile: (update: domain.ProfileUpdate) => put('/me', json(memberSchema), update),
     savePushToken: (token: string) => put('/me/push-token', noContent, { token }),
-    requestDeletion: () => post('/deletion-requests', json(domain.deletionRequestSchema)),
+    requestDeletion: () => post('/deletion-requests', json(deletionRequestSchema)),
     createOrganization: (fields: domain.NewOrganization) =>
-      post('/organizations', json(domain.foundedSchema), fields),
+      post('/organizations', json(foundedSchema), fields),
 
-    sites: () => get('/sites', readSites),
+    sites: () => get('/sites', items(siteSchema)),
     saveSite: (id: string, update: domain.SiteUpdate) =>
-      put(`/sites/${id}`, json(domain.siteSchema), update),
+      put(`/sites/${id}`, json(siteSchema), update),
     saveLocation: (id: string, update: domain.LocationUpdate) =>
-      put(`/locations/${id}`, json(domain.locationSchema), update),
+      put(`/locations/${id}`, json(locationSchema), update),
     importLocations: (siteId: string, paths: string[][]) =>
       send(
         {
@@ -77,7 +92,7 @@ export function createApi(send: Send) {
           data: { paths },
           isLarge: true,
         },
-        json(domain.importedSchema),
+        json(importedSchema),
       ),
     /** Null when the tree is still the one that `etag` names. */
     locations: (siteId: string, etag: string | null) =>
@@ -89,35 +104,34 @@ export function createApi(send: Send) {
         },
         (response) => {
           if (response.status === 304) return null;
-          const locations = readLocations(response);
+          const locations = items(locationSchema)(response);
           return locations && { locations, etag: response.headers.etag ?? null };
         },
       ),
 
-    members: () => get('/members', readMembers),
+    members: () => get('/members', items(memberSchema)),
     updateMember: (id: string, update: domain.MemberUpdate) =>
-      put(`/members/${id}`, json(domain.memberSchema), update),
-    memberWorkload: (id: string) => get(`/members/${id}/workload`, items(domain.siteLoadSchema)),
-    dayWorkload: (date: string) => get('/workload', items(domain.dayLoadSchema), { date }),
-    invites: () => get('/invites', items(domain.inviteSchema)),
-    invite: (fields: domain.NewInvite) => post('/invites', json(domain.inviteSchema), fields),
+      put(`/members/${id}`, json(memberSchema), update),
+    memberWorkload: (id: string) => get(`/members/${id}/workload`, items(siteLoadSchema)),
+    dayWorkload: (date: string) => get('/workload', items(dayLoadSchema), { date }),
+    invites: () => get('/invites', items(inviteSchema)),
+    invite: (fields: domain.NewInvite) => post('/invites', json(inviteSchema), fields),
     revokeInvite: (id: string) => send({ method: 'DELETE', url: `/invites/${id}` }, noContent),
-    acceptInvite: (id: string) => post(`/invites/${id}/accept`, json(domain.joinedSchema)),
+    acceptInvite: (id: string) => post(`/invites/${id}/accept`, json(joinedSchema)),
 
     cases: (query: Partial<domain.CaseQuery>) =>
-      get('/cases', json(domain.casePageSchema), { ...query, status: query.status?.join(',') }),
-    caseDetail: (id: string) =>
-      get(`/cases/${encodeURIComponent(id)}`, json(domain.caseDetailSchema)),
+      get('/cases', json(casePageSchema), { ...query, status: query.status?.join(',') }),
+    caseDetail: (id: string) => get(`/cases/${encodeURIComponent(id)}`, json(caseDetailSchema)),
     createCase: (report: domain.NewCase) =>
       post(
         '/cases',
-        json(domain.caseDetailSchema, ({ id }) => id === report.id),
+        json(caseDetailSchema, ({ id }) => id === report.id),
         report,
       ),
     actOnCase: (caseId: string, action: domain.CaseAction) =>
       post(
         `/cases/${caseId}/events`,
-        json(domain.caseDetailSchema, ({ events }) => events.some(({ id }) => id === action.id)),
+        json(caseDetailSchema, ({ events }) => events.some(({ id }) => id === action.id)),
         action,
       ),
     uploadPhoto({ id, caseId, eventId, file, onProgress }: PhotoUpload) {
@@ -135,7 +149,7 @@ export function createApi(send: Send) {
           isLarge: true,
           onUploadProgress: ({ progress }) => onProgress(progress ?? 0),
         },
-        json(domain.photoSchema, (photo) => photo.id === id),
+        json(photoSchema, (photo) => photo.id === id),
       );
     },
     photo: (id: string, size: PhotoSize) =>

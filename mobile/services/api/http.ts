@@ -1,5 +1,5 @@
-import { errorBodySchema } from '@janitorial/domain';
-import { create, type AxiosRequestConfig, type AxiosResponse } from 'axios';
+import { errorBodySchema } from '@janitorial/domain/schemas';
+import { create, type AxiosInstance, type AxiosRequestConfig, type AxiosResponse } from 'axios';
 import type { Device } from '../device/types';
 import { Failure } from './failure';
 
@@ -37,12 +37,13 @@ function failureOf({ status, data, headers }: AxiosResponse): Failure {
 }
 
 export function createHttp(device: Device, { token, signal, onOutcome }: HttpOptions = {}): Send {
-  const client = create({
+  const defaults: AxiosRequestConfig = {
     baseURL: `${device.serverUrl}/api`,
     headers: token ? { Authorization: `Bearer ${token}` } : {},
     validateStatus: null,
     ...(device.httpAdapter && { adapter: device.httpAdapter }),
-  });
+  };
+  let client: AxiosInstance | undefined;
 
   async function exchange({ isLarge, ...request }: Request): Promise<AxiosResponse | null> {
     if (signal?.aborted) return null;
@@ -62,6 +63,7 @@ export function createHttp(device: Device, { token, signal, onOutcome }: HttpOpt
     };
     signal?.addEventListener('abort', abort);
     try {
+      client ??= create(defaults);
       return await client.request({ ...request, ...(isLarge && progress), signal: call.signal });
     } catch {
       return null;

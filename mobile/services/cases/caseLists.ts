@@ -23,7 +23,10 @@ type Loaded = NonNullable<ListProgress['loaded']>;
 
 const NOTHING: Loaded = { count: 0, last: null, nextCursor: null };
 
-export function createCaseLists({ api, store }: MemberContext, cache: CaseCache): CaseLists {
+export function createCaseLists(
+  { api, device, store }: MemberContext,
+  cache: CaseCache,
+): CaseLists {
   const watchers = new Set<{ filter: CaseFilter }>();
   const latestLoads = new Map<string, symbol>();
   const isWatched = (key: string): boolean =>
@@ -79,7 +82,9 @@ export function createCaseLists({ api, store }: MemberContext, cache: CaseCache)
       const watcher = { filter };
       const key = listKeyOf(filter);
       watchers.add(watcher);
-      inBackground(reload(filter));
+      inBackground(
+        device.firstScreen.then(() => (watchers.has(watcher) ? reload(filter) : undefined)),
+      );
       return () => {
         watchers.delete(watcher);
         if (isWatched(key)) return;

@@ -1,6 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 import { AppState } from 'react-native';
 import { files } from './files';
+import { firstScreen } from './firstScreen';
 import { keyValues } from './keyValues';
 import { createLocks } from './locks';
 import { onNetworkHint } from './networkHint';
@@ -9,6 +10,7 @@ import type { Device } from './types';
 
 export const thisDevice: Device = {
   serverUrl,
+  firstScreen,
   keyValues,
   files,
   withLock: createLocks(),

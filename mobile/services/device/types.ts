@@ -49,6 +49,8 @@ export interface Device {
   /** The server's origin, without `/api`. */
   serverUrl: string;
   httpAdapter?: AxiosAdapter;
+  /** Settles once something is on screen. The start's calls wait for it, as they would slow it. */
+  firstScreen: Promise<void>;
   clock: Clock;
   keyValues: KeyValues;
   files: Files;

@@ -1,4 +1,5 @@
-import { pushSchema, type Push } from '@janitorial/domain';
+import type { Push } from '@janitorial/domain';
+import { pushSchema } from '@janitorial/domain/schemas';
 import type { Socket } from 'socket.io-client';
 import type { Device } from '../device/types';
 import { openShelf } from '../storage/shelf';

@@ -33,6 +33,7 @@ export class Phone {
     return {
       ...this.disk.seenBy(process),
       serverUrl: 'http://127.0.0.1',
+      firstScreen: Promise.resolve(),
       httpAdapter: this.link.adapterOf(process),
       clock,
       withLock: this.locks.heldBy(process),

@@ -1,4 +1,4 @@
-import { requestCodeSchema, signedInSchema, verifyCodeSchema } from '@janitorial/domain';
+import { requestCodeSchema, signedInSchema, verifyCodeSchema } from '@janitorial/domain/schemas';
 import { noContent, type Routes } from '../http/routes';
 import { updateMember } from '../people/queries';
 import { endSessions } from './sessions';

@@ -1,4 +1,5 @@
-import { idSchema, type Case } from '@janitorial/domain';
+import type { Case } from '@janitorial/domain';
+import { idSchema } from '@janitorial/domain/schemas';
 import * as z from 'zod';
 import { invalidInput } from '../http/errors';
 

@@ -7,7 +7,7 @@ import {
   daySchema,
   itemsOf,
   newCaseSchema,
-} from '@janitorial/domain';
+} from '@janitorial/domain/schemas';
 import * as z from 'zod';
 import { CASE_WORK, memberOf, writeAs } from '../auth/access';
 import {

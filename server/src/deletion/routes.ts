@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { deletionRequestSchema, type DeletionRequest, type Member } from '@janitorial/domain';
+import type { DeletionRequest, Member } from '@janitorial/domain';
+import { deletionRequestSchema } from '@janitorial/domain/schemas';
 import { writeAs } from '../auth/access';
 import type { Db } from '../db/database';
 import { flag } from '../db/tables';

@@ -1,5 +1,5 @@
 import swagger from '@fastify/swagger';
-import { errorBodySchema } from '@janitorial/domain';
+import { errorBodySchema } from '@janitorial/domain/schemas';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 import * as z from 'zod';
 import { VERSION } from '../version';

@@ -1,4 +1,4 @@
-import { idSchema } from '@janitorial/domain';
+import { idSchema } from '@janitorial/domain/schemas';
 import type {
   FastifyBaseLogger,
   FastifyInstance,

@@ -1,4 +1,4 @@
-import { inviteSchema, itemsOf, joinedSchema, newInviteSchema } from '@janitorial/domain';
+import { inviteSchema, itemsOf, joinedSchema, newInviteSchema } from '@janitorial/domain/schemas';
 import { PEOPLE_WORK, memberOf, writeAs } from '../auth/access';
 import { found } from '../http/errors';
 import { idParams, noContent, type Routes } from '../http/routes';

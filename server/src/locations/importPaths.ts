@@ -4,12 +4,12 @@ import { setImmediate as nextTurn } from 'node:timers/promises';
 import {
   LIMITS,
   createImportPlanner,
-  locationImportSchema,
   nameKey,
   type Location,
   type Member,
   type PlannedLocation,
 } from '@janitorial/domain';
+import { locationImportSchema } from '@janitorial/domain/schemas';
 import type { Db, Transaction } from '../db/database';
 import { prepared } from '../db/prepared';
 import type { LocationRow, SiteRow } from '../db/tables';

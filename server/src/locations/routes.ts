@@ -1,11 +1,11 @@
+import { LIMITS } from '@janitorial/domain';
 import {
-  LIMITS,
   importedSchema,
   itemsOf,
   locationImportSchema,
   locationSchema,
   locationUpdateSchema,
-} from '@janitorial/domain';
+} from '@janitorial/domain/schemas';
 import type { FastifyRequest } from 'fastify';
 import pLimit from 'p-limit';
 import { PLACE_WORK, memberOf, writeAs } from '../auth/access';

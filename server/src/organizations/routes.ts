@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { foundedSchema, newOrganizationSchema, type Organization } from '@janitorial/domain';
+import type { Organization } from '@janitorial/domain';
+import { foundedSchema, newOrganizationSchema } from '@janitorial/domain/schemas';
 import { lockAddress } from '../auth/users';
 import { ApiError } from '../http/errors';
 import type { Routes } from '../http/routes';

@@ -1,4 +1,9 @@
-import { meSchema, memberSchema, profileUpdateSchema, pushTokenSchema } from '@janitorial/domain';
+import {
+  meSchema,
+  memberSchema,
+  profileUpdateSchema,
+  pushTokenSchema,
+} from '@janitorial/domain/schemas';
 import { writeAs } from '../auth/access';
 import { findDeletionRequest } from '../deletion/queries';
 import { requireVersion } from '../http/errors';

@@ -1,10 +1,10 @@
+import type { Member } from '@janitorial/domain';
 import {
   itemsOf,
   memberSchema,
   memberUpdateSchema,
   siteLoadSchema,
-  type Member,
-} from '@janitorial/domain';
+} from '@janitorial/domain/schemas';
 import { PEOPLE_WORK, memberOf, writeAs } from '../auth/access';
 import { siteLoadsOf } from '../cases/workload';
 import { found } from '../http/errors';

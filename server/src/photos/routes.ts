@@ -1,5 +1,6 @@
 import multipart from '@fastify/multipart';
-import { LIMITS, photoFieldsSchema, photoSchema } from '@janitorial/domain';
+import { LIMITS } from '@janitorial/domain';
+import { photoFieldsSchema, photoSchema } from '@janitorial/domain/schemas';
 import * as z from 'zod';
 import { memberOf } from '../auth/access';
 import { requireReadableCase } from '../cases/queries';

@@ -1,4 +1,4 @@
-import { photoFieldsSchema } from '@janitorial/domain';
+import { photoFieldsSchema } from '@janitorial/domain/schemas';
 import type { FastifyRequest } from 'fastify';
 import { ApiError, inputErrorOf, invalidInput } from '../http/errors';
 

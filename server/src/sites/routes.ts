@@ -1,12 +1,5 @@
-import {
-  belongsToSite,
-  itemsOf,
-  siteSchema,
-  siteUpdateSchema,
-  type Member,
-  type Site,
-  type SiteUpdate,
-} from '@janitorial/domain';
+import { belongsToSite, type Member, type Site, type SiteUpdate } from '@janitorial/domain';
+import { itemsOf, siteSchema, siteUpdateSchema } from '@janitorial/domain/schemas';
 import { PLACE_WORK, memberOf, writeAs } from '../auth/access';
 import type { Transaction } from '../db/database';
 import { ApiError } from '../http/errors';

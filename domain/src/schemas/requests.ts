@@ -1,7 +1,8 @@
 // What the API takes. The app's forms check with the same schemas.
 import * as z from 'zod';
-import { LIMITS } from './limits';
-import { LANGUAGES, PRIORITIES, ROLES, STATUSES, notificationSwitchesSchema } from './records';
+import { LIMITS } from '../limits';
+import { LANGUAGES, PRIORITIES, ROLES, STATUSES } from '../vocabulary';
+import { notificationSwitchesSchema } from './records';
 import { textSchema } from './text';
 
 export const idSchema = z.guid().toLowerCase();

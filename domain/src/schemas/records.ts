@@ -1,45 +1,7 @@
 // What the API answers with.
 import * as z from 'zod';
-
-export const ROLES = ['reporter', 'janitor', 'admin'] as const;
-export const LANGUAGES = ['en', 'es', 'sv'] as const;
-export const PRIORITIES = ['low', 'normal', 'urgent'] as const;
-export const UNFINISHED_STATUSES = [
-  'open',
-  'accepted',
-  'planned',
-  'in_progress',
-  'on_hold',
-] as const;
-export const STATUSES = [...UNFINISHED_STATUSES, 'done', 'cancelled'] as const;
-export const ACTION_TYPES = [
-  'accepted',
-  'assigned',
-  'planned',
-  'started',
-  'held',
-  'completed',
-  'cancelled',
-  'reopened',
-  'commented',
-] as const;
-export const PUSH_KINDS = [
-  'urgent_case',
-  'assigned',
-  'accepted',
-  'planned',
-  'completed',
-  'cancelled',
-  'reopened',
-  'commented',
-] as const;
-
-export type Role = (typeof ROLES)[number];
-export type Language = (typeof LANGUAGES)[number];
-export type Priority = (typeof PRIORITIES)[number];
-export type Status = (typeof STATUSES)[number];
-export type ActionType = (typeof ACTION_TYPES)[number];
-export type PushKind = (typeof PUSH_KINDS)[number];
+import { ERROR_STATUS, type ErrorCode } from '../errors';
+import { ACTION_TYPES, LANGUAGES, PRIORITIES, PUSH_KINDS, ROLES, STATUSES } from '../vocabulary';
 
 // Formats are documented, not checked: the server made these values itself.
 const id = z.string().meta({ format: 'uuid' });
@@ -104,9 +66,6 @@ export const locationSchema = z.object({
   archived: z.boolean(),
   version: z.int(),
 });
-
-/** The name of a deleted member in every reply. The app shows it in the reader's language. */
-export const FORMER_MEMBER = 'Former member';
 
 export const caseSchema = z.object({
   id,
@@ -210,6 +169,12 @@ export const pushSchema = z.object({
   caseId: id,
   title: z.string(),
   body: z.string(),
+});
+
+export const errorCodeSchema = z.enum(Object.keys(ERROR_STATUS) as ErrorCode[]);
+
+export const errorBodySchema = z.object({
+  error: z.object({ code: errorCodeSchema, message: z.string(), field: z.string().optional() }),
 });
 
 export function itemsOf<Item extends z.ZodType>(
