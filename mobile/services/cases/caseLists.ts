@@ -29,16 +29,22 @@ export function createCaseLists(
 ): CaseLists {
   const watchers = new Set<{ filter: CaseFilter }>();
   const latestLoads = new Map<string, symbol>();
+  // How many rows each list was asked for. A load that is under way goes on to a greater depth.
+  const depths = new Map<string, number>();
   const isWatched = (key: string): boolean =>
     [...watchers].some(({ filter }) => listKeyOf(filter) === key);
   const progressOf = (filter: CaseFilter): ListProgress | undefined =>
     store.getState().cases.lists[listKeyOf(filter)];
 
-  async function fetchPages(filter: CaseFilter, from: Loaded, total: number): Promise<Loaded> {
+  async function fetchPages(
+    filter: CaseFilter,
+    from: Loaded,
+    depth: () => number,
+  ): Promise<Loaded> {
     let loaded = from;
     do {
       const askedAt = cache.mark();
-      const limit = Math.min(total - loaded.count, LIMITS.pageSize.max);
+      const limit = Math.min(depth() - loaded.count, LIMITS.pageSize.max);
       const { items, nextCursor } = await api.cases({
         ...filter,
         limit,
@@ -50,32 +56,26 @@ export function createCaseLists(
         last: items.at(-1) ?? loaded.last,
         nextCursor,
       };
-    } while (loaded.nextCursor && loaded.count < total);
+    } while (loaded.nextCursor && loaded.count < depth());
     return loaded;
   }
 
-  async function show(filter: CaseFilter, from: Loaded, total: number): Promise<void> {
+  async function show(filter: CaseFilter, from = NOTHING): Promise<void> {
     const key = listKeyOf(filter);
     const thisLoad = Symbol(key);
     latestLoads.set(key, thisLoad);
     const report = (change: Partial<ListProgress>): void => {
       if (latestLoads.get(key) === thisLoad) store.dispatch(listChanged({ key, ...change }));
     };
+    const depth = (): number => depths.get(key) ?? LIMITS.pageSize.default;
     report({ isLoading: true });
     try {
-      report({ loaded: await fetchPages(filter, from, total), isLoading: false, failure: null });
+      report({ loaded: await fetchPages(filter, from, depth), isLoading: false, failure: null });
     } catch (error) {
       report({ isLoading: false, failure: failureCodeOf(error) });
       throw error;
     }
   }
-
-  const reload = (filter: CaseFilter): Promise<void> =>
-    show(
-      filter,
-      NOTHING,
-      Math.max(progressOf(filter)?.loaded?.count ?? 0, LIMITS.pageSize.default),
-    );
 
   return {
     watch(filter) {
@@ -83,22 +83,24 @@ export function createCaseLists(
       const key = listKeyOf(filter);
       watchers.add(watcher);
       inBackground(
-        device.firstScreen.then(() => (watchers.has(watcher) ? reload(filter) : undefined)),
+        device.firstScreen.then(() => (watchers.has(watcher) ? show(filter) : undefined)),
       );
       return () => {
         watchers.delete(watcher);
         if (isWatched(key)) return;
         latestLoads.delete(key);
+        depths.delete(key);
         store.dispatch(listForgotten(key));
       };
     },
     async loadMore(filter) {
       const { loaded, isLoading } = progressOf(filter) ?? {};
-      if (loaded?.nextCursor && !isLoading)
-        await show(filter, loaded, loaded.count + LIMITS.pageSize.default);
+      if (!loaded?.nextCursor) return;
+      depths.set(listKeyOf(filter), loaded.count + LIMITS.pageSize.default);
+      if (!isLoading) await show(filter, loaded);
     },
-    reloadWatched: () => Promise.all([...watchers].map(({ filter }) => reload(filter))),
+    reloadWatched: () => Promise.all([...watchers].map(({ filter }) => show(filter))),
     prefetch: async (filter, count) =>
-      isWatched(listKeyOf(filter)) || fetchPages(filter, NOTHING, count),
+      isWatched(listKeyOf(filter)) || fetchPages(filter, NOTHING, () => count),
   };
 }

@@ -27,6 +27,34 @@ describe('a list', () => {
     expect(head.titles()).toEqual(['Newest', ...titles]);
   });
 
+  it.for(['before', 'after'])(
+    'gets the page that is asked for just %s a refresh starts',
+    async (when, { world, head }) => {
+      const titles = await reportMany(world, 120);
+      const { lists } = head.workspace;
+      lists.watch({});
+      await world.settle();
+      const steps = [() => lists.loadMore({}), lists.reloadWatched];
+      await Promise.all((when === 'before' ? steps : steps.reverse()).map((step) => step()));
+      expect(head.titles()).toEqual(titles.slice(0, 100));
+    },
+  );
+
+  it('is drawn from the cache at a start, and fetched after that', async ({ world, head }) => {
+    await world.reportAs(world.school.anna, 'Seen');
+    await head.phone.foreground();
+    await world.reportAs(world.school.anna, 'New');
+    let draw;
+    head.phone.firstScreen = new Promise((resolve) => (draw = resolve));
+    const app = await head.restart();
+    app.workspace.lists.watch({});
+    await world.settle();
+    expect(app.titles()).toEqual(['Seen']);
+    draw();
+    await world.settle();
+    expect(app.titles()).toEqual(['New', 'Seen']);
+  });
+
   it('filters offline, with queued work counted in', async ({ world, maria }) => {
     const { id } = await world.reportAs(world.school.anna, 'Leaking tap');
     await world.reportAs(world.school.anna, 'Flood', { priority: 'urgent' });

@@ -12,6 +12,7 @@ export class Phone {
   readonly link: Link;
   /** How far the phone's clock is from the true time. */
   clockError = 0;
+  firstScreen = Promise.resolve();
   private locks = new Locks();
   private isHintedOnline = true;
   private hintListeners = new Set<(isConnected: boolean) => void>();
@@ -33,7 +34,7 @@ export class Phone {
     return {
       ...this.disk.seenBy(process),
       serverUrl: 'http://127.0.0.1',
-      firstScreen: Promise.resolve(),
+      firstScreen: this.firstScreen,
       httpAdapter: this.link.adapterOf(process),
       clock,
       withLock: this.locks.heldBy(process),
