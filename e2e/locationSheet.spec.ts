@@ -37,3 +37,26 @@ test('the search shows just its matches as it is typed, and clearing it returns 
   await button(dialog(page), 'Room 102').click();
   await expect(button(page, /^Annex › Room 102/)).toBeVisible();
 });
+
+test('a keyboard reaches only the list that is shown', async ({ server, phoneOf }) => {
+  const rooms = numbers(101, 102).map((number) => ['Annex', `Room ${number}`]);
+  const page = await phoneOf((await foundSchool(server, { rooms })).admin);
+  await button(page, 'New Case').click();
+  await button(page, 'Choose location').press('Enter');
+  const search = field(page, 'Search locations');
+  async function rowsReached() {
+    const reached = new Set();
+    await search.focus();
+    for (let presses = 0; presses < 12; presses++) {
+      await page.keyboard.press('Tab');
+      for (const text of await page.locator('button:focus').allTextContents()) reached.add(text);
+    }
+    return [...reached].filter(Boolean);
+  }
+
+  expect(await rowsReached()).toEqual(['Main campus', 'Annex2 locations']);
+  await search.fill('room');
+  expect(await rowsReached()).toEqual(matchesOf([101, 102]));
+  await button(dialog(page), /^Room 102/).press('Space');
+  await expect(button(page, /^Annex › Room 102/)).toBeVisible();
+});

@@ -17,6 +17,11 @@
   touch-action: manipulation;
 }
 
+/* A card clips what is drawn outside its rows. */
+.bare-button:focus-visible {
+  outline-offset: -3px;
+}
+
 /* Getting a layer only when it is pressed would lay the page out. */
 :where(.bare-button.active\:opacity-70) {
   isolation: isolate;

@@ -13,7 +13,14 @@ export default function createPlainIcon({
   const shapes = node.map(([tag, attributes]) => createElement(tag, attributes));
   return function PlainIcon({ size, color }) {
     return (
-      <svg aria-hidden className="bare-icon" viewBox="0 0 24 24" width={size} height={size} color={color}>
+      <svg
+        aria-hidden
+        className="bare-icon"
+        viewBox="0 0 24 24"
+        width={size}
+        height={size}
+        color={color}
+      >
         {shapes}
       </svg>
     );
