@@ -320,10 +320,15 @@ test('the web app is installable, and takes an update without touching the outbo
       worker,
       (await readFile(worker, 'utf8')).replace(/(index\.html",revision:")/, '$1next'),
     );
-    await expect(async () => {
-      await page.reload();
-      await expect(page.locator('meta[name=release]')).toHaveCount(1, { timeout: 3000 });
-    }).toPass();
+    // One start fetches the release and the next shows it. Under a debugger, a reload during the
+    // workers' handover can stall Chromium.
+    await page.addInitScript(() =>
+      navigator.serviceWorker.addEventListener('controllerchange', () => (window.isUpdated = true)),
+    );
+    await page.reload();
+    await page.waitForFunction(() => window.isUpdated, null, { timeout: 60_000 });
+    await page.reload();
+    await expect(page.locator('meta[name=release]')).toHaveCount(1);
     await expect(shown(page, PENDING)).toBeVisible();
     await page.unrouteAll();
     await page.reload();
